@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { FEE_STATUSES } from '../ledger/status';
+import { amount, clientId, email, id, line, text } from './common';
+import { feeFields } from './fees';
+
+export const studentFields = z.object({
+  name: line("Enter the student's name."),
+  payerName: text(100),
+  /** Saved even if invalid: the student is then flagged, and reminders are blocked. */
+  payerPhone: text(40),
+  payerEmail: z
+    .union([z.literal(''), email], 'Enter an email address like name@example.com.')
+    .nullish(),
+  notes: text(2000).optional(),
+  batchIds: z.array(id).max(20, 'A student can be in at most 20 batches.').optional(),
+});
+
+export const newStudent = studentFields
+  .partial({ payerName: true, payerPhone: true })
+  .extend({ ...feeFields.shape, id: clientId.optional(), openingBalance: amount.optional() });
+export type NewStudent = z.output<typeof newStudent>;
+
+export const student = z.object({
+  id: z.string(),
+  name: z.string(),
+  payerName: z.string(),
+  payerPhone: z.string(),
+  phoneValid: z.boolean(),
+  payerEmail: z.string().nullable(),
+  notes: z.string(),
+  status: z.enum(['active', 'archived']),
+  batchIds: z.array(z.string()),
+  /** Of the student's first fee, as is `discount`. */
+  feePlanId: z.string().nullable(),
+  startDate: z.string().nullable(),
+  createdAt: z.string(),
+  // These reach only those who may see payments.
+  discount: z.number().optional(),
+  balance: z.number().optional(),
+  overdue: z.number().optional(),
+  credit: z.number().optional(),
+  feeStatus: z.enum(FEE_STATUSES).optional(),
+});
+export type Student = z.output<typeof student>;
