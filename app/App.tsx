@@ -1,0 +1,57 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashGuard } from './src/components/CrashGuard';
+import { Overlays } from './src/components/ui/Overlays';
+import './src/i18n';
+import { SessionSwitch } from './src/navigation/SessionSwitch';
+import { store } from './src/redux/store';
+import { persistOptions, queryClient } from './src/services/queryClient';
+import { restoreSession } from './src/services/session';
+import { colors, sizes } from './src/theme';
+import { FONT_FILES } from './src/theme/fontFiles';
+
+void preventAutoHideAsync();
+
+export function App(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const ready = fontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    void restoreSession();
+  }, []);
+  useEffect(() => {
+    if (ready) void hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <Provider store={store}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <SafeAreaProvider style={styles.window}>
+          <View style={styles.column}>
+            <CrashGuard>
+              <SessionSwitch />
+            </CrashGuard>
+            <Overlays />
+          </View>
+        </SafeAreaProvider>
+      </PersistQueryClientProvider>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: colors.border },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,126 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, space, tones } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  count?: number;
+}
+
+interface ChipProps extends Pick<Choice<unknown>, 'label' | 'icon' | 'count'> {
+  selected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  disabled?: boolean;
+  onPress: () => unknown;
+}
+
+export function Chip({
+  label,
+  icon,
+  count,
+  selected = false,
+  role = 'button',
+  disabled,
+  onPress,
+}: ChipProps): ReactElement {
+  const color = selected ? colors.onSolid : tones.neutral.ink;
+  return (
+    <Touchable
+      role={role}
+      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap={6} style={[styles.chip, selected && styles.selected]}>
+        {icon ? <Icon name={icon} size={15} color={color} /> : null}
+        <AppText variant="chip" numberOfLines={1} style={{ color }}>
+          {label}
+        </AppText>
+        {count === undefined ? null : (
+          <AppText
+            variant="caption"
+            style={[
+              styles.count,
+              { color, backgroundColor: selected ? colors.glass : tones.neutral.soft },
+            ]}
+          >
+            {count}
+          </AppText>
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** A row of chips that scrolls from edge to edge of the page. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface PickOneProps<Value> {
+  /** Names the group for a screen reader. */
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function ChipBar<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: PickOneProps<Value>): ReactElement {
+  return (
+    <ChipScroller>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            {...option}
+            role="radio"
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </ChipScroller>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.target, minWidth: sizes.target, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  count: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: 9, overflow: 'hidden' },
+  scroller: { flexGrow: 0, marginHorizontal: -space.gutter },
+  scrolled: { gap: space.sm, paddingHorizontal: space.gutter },
+  group: { flexDirection: 'row', gap: space.sm },
+});

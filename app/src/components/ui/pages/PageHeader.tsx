@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PlacementContext } from '../../../navigation/tabs';
+import { useGo } from '../../../navigation/useGo';
+import { colors, radius, sizes, space } from '../../../theme';
+import { ActionMenu, type MenuAction } from '../ActionMenu';
+import { AppText } from '../AppText';
+import { IconButton, type IconAction } from '../Icon';
+import { Column, Row } from '../Layout';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The large header of a home page, which scrolls away with the content. */
+  hero?: boolean;
+  /** A line above a hero's title. */
+  greeting?: string;
+  /** Tiles at the right. A false entry is left out. */
+  actions?: readonly (IconAction | false | null | undefined)[];
+  /** Actions behind a "More actions" tile. */
+  menu?: readonly (MenuAction | false | null | undefined)[];
+  /** Drawn on the indigo, under the title. */
+  headerContent?: ReactNode;
+}
+
+export function PageHeader({
+  title,
+  subtitle,
+  hero,
+  greeting,
+  actions,
+  menu,
+  headerContent,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const go = useGo();
+  const placement = use(PlacementContext);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const hasBack = placement === 'underMore' || (placement === 'stack' && navigation.canGoBack());
+
+  // Names the browser's tab.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <Column gap={space.gutter} style={[styles.header, hero && styles.hero]}>
+      <Row gap={space.sm} style={styles.bar}>
+        {hasBack ? (
+          <IconButton icon="arrow-back" tone="glass" label={t('common.back')} onPress={go.back} />
+        ) : null}
+        <Column gap={0} grow style={hero ? null : styles.words}>
+          {greeting ? (
+            <AppText tone="onPrimaryMuted" style={styles.greeting}>
+              {greeting}
+            </AppText>
+          ) : null}
+          <AppText
+            role="heading"
+            variant={hero ? 'hero' : 'title'}
+            tone="onSolid"
+            numberOfLines={2}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="hint" tone="onPrimaryMuted" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {actions?.map(
+          (action) => action && <IconButton key={action.label} {...action} tone="glass" />,
+        )}
+        {menu?.some(Boolean) ? (
+          <IconButton
+            icon="ellipsis-horizontal"
+            tone="glass"
+            label={t('common.moreActions')}
+            onPress={() => setMenuOpen(true)}
+          />
+        ) : null}
+      </Row>
+      {headerContent}
+      {menu ? (
+        <ActionMenu
+          visible={menuOpen}
+          title={title}
+          actions={menu}
+          onClose={() => setMenuOpen(false)}
+        />
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    padding: space.gutter,
+    paddingTop: space.md,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+    backgroundColor: colors.primary,
+  },
+  hero: {
+    padding: space.lg,
+    paddingTop: space.lg,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+  },
+  bar: { minHeight: sizes.target },
+  words: { paddingLeft: space.xs },
+  greeting: { fontSize: 14 },
+});

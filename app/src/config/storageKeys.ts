@@ -1,0 +1,7 @@
+export const STORAGE_KEYS = {
+  token: 'fees.token',
+  server: 'fees.server',
+  institute: 'fees.institute',
+  clockSkew: 'fees.clockSkew',
+  cache: 'fees.cache',
+} as const;

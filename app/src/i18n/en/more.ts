@@ -1,0 +1,17 @@
+export const more = {
+  owner: 'Owner',
+  staff: 'Staff',
+  groups: { teaching: 'Classes', money: 'Money', institute: 'Institute', you: 'You' },
+  Batches: { title: 'Batches', hint: 'Classes, rosters and attendance' },
+  Subjects: { title: 'Subjects', hint: 'What you teach' },
+  FeePlans: { title: 'Fee plans', hint: 'What you charge, and when' },
+  Reminders: { title: 'Reminders', hint: 'Messages to payers' },
+  Reports: { title: 'Reports', hint: 'Revenue and defaulters' },
+  Team: { title: 'Team', hint: 'Staff and what they may see' },
+  Activity: { title: 'Activity', hint: 'Who changed what' },
+  Settings: { title: 'Settings', hint: 'Plan, reminders and your data' },
+  Account: { title: 'Account', hint: 'Name, password and sign out' },
+  Help: { title: 'Help & feedback', hint: 'Ask a question or request a feature' },
+  AcceptInvite: { title: 'Invites', hint: 'An institute has invited you' },
+  DemoPanel: { title: 'Demo panel', hint: 'Move the clock and read sent messages' },
+} as const;

@@ -1,0 +1,20 @@
+import type { Month } from '@fees/core/calendar';
+import { DuesPage } from '../../screens/dashboard/DuesPage';
+import { HomePage } from '../../screens/dashboard/HomePage';
+import { MonthSummaryPage } from '../../screens/dashboard/MonthSummaryPage';
+import { ReportsPage } from '../../screens/dashboard/ReportsPage';
+import type { ScreenTable } from '../screenTable';
+
+export type DashboardParams = {
+  Home: undefined;
+  MonthSummary: { month: Month };
+  Dues: { filter?: string; month?: Month } | undefined;
+  Reports: undefined;
+};
+
+export const dashboardScreens: ScreenTable<DashboardParams> = {
+  Home: { component: HomePage, path: '', need: 'payments' },
+  MonthSummary: { component: MonthSummaryPage, path: 'months/:month', need: 'payments' },
+  Dues: { component: DuesPage, path: 'dues', need: 'payments' },
+  Reports: { component: ReportsPage, path: 'reports', need: ['reports', 'payments'] },
+};

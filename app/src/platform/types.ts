@@ -1,0 +1,35 @@
+/** What each module here and its `.web` twin must offer. */
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  erase(): Promise<void>;
+}
+
+export interface Connectivity {
+  /** Starts telling React Query's `onlineManager` whether `healthUrl` answers. */
+  watch(healthUrl: string): void;
+  recheck(): void;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface Sharing {
+  /** A browser with no share sheet copies the text instead. */
+  text(message: string): Promise<'shared' | 'copied'>;
+  /** The share sheet on a phone, a download on the web. */
+  file(file: TextFile): Promise<void>;
+  /** A PDF to share on a phone, the print dialog on the web. Escape users' text in `html`. */
+  pdf(html: string): Promise<void>;
+}
+
+export interface AddressBar {
+  /** The server that served the app, if one did. */
+  origin: string | null;
+  /** Drops the link to the open screen, which means nothing to another account or institute. */
+  clear(): void;
+}
