@@ -10,7 +10,7 @@ import { Overlays } from './src/components/ui/Overlays';
 import './src/i18n';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
 import { store } from './src/redux/store';
-import { persistOptions, queryClient } from './src/services/queryClient';
+import { distrustStoredCache, persistOptions, queryClient } from './src/services/queryClient';
 import { restoreSession } from './src/services/session';
 import { colors, sizes } from './src/theme';
 import { FONT_FILES } from './src/theme/fontFiles';
@@ -31,7 +31,11 @@ export function App(): ReactElement | null {
   if (!ready) return null;
   return (
     <Provider store={store}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+        onSuccess={distrustStoredCache}
+      >
         <SafeAreaProvider style={styles.window}>
           <View style={styles.column}>
             <CrashGuard>

@@ -45,7 +45,7 @@ async function loadMe(): Promise<Me> {
 }
 
 export const useMeQuery = (): UseQueryResult<Me> =>
-  useQuery({ queryKey: ME_KEY, queryFn: loadMe, refetchOnMount: 'always', ...KEPT_ON_DEVICE });
+  useQuery({ queryKey: ME_KEY, queryFn: loadMe, ...KEPT_ON_DEVICE });
 
 /** Call after changing the account, its invites, or an institute's name, currency or zone. */
 export const refreshMe = (): Promise<void> => queryClient.invalidateQueries({ queryKey: ME_KEY });

@@ -13,6 +13,7 @@ import { useMe } from '../hooks/useMe';
 import { useCan, useMembership } from '../hooks/useMembership';
 import { useToday } from '../hooks/useToday';
 import { CreateInstitutePage } from '../screens/auth/CreateInstitutePage';
+import { refreshStale } from '../services/queryClient';
 import { colors } from '../theme';
 import { PillTabBar } from './PillTabBar';
 import { SCREENS, type ScreenName } from './screens';
@@ -76,7 +77,7 @@ export function InstituteStack(): ReactElement {
   const can = useCan();
   useRefreshWhenDayTurns();
   return (
-    <NavigationContainer theme={THEME} linking={LINKING}>
+    <NavigationContainer theme={THEME} linking={LINKING} onStateChange={refreshStale}>
       <Stack.Navigator screenOptions={NO_HEADER}>
         <Stack.Screen name="Tabs" component={TabScreens} />
         {STACK_NAMES.filter((name) => can(SCREENS[name].need)).map((name) => (

@@ -8,6 +8,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { STORAGE_KEYS } from '../config/storageKeys';
+import { tokenStore } from '../platform/tokenStore';
+import { store } from '../redux/store';
 import { ApiError } from './ApiError';
 
 export const ME_KEY = ['me'] as const;
@@ -16,6 +18,7 @@ export const instituteKey = (instituteId: string): readonly string[] => ['instit
 
 /** Android reads no stored value over about 2 MB, so a long list keeps only its start. */
 const STORED_PAGES = 10;
+const STORED_MS = 30 * DAY_MS;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -40,17 +43,29 @@ focusManager.setEventListener((setFocused) => {
 /** Spread into a query's options to keep its answer on the device, for use offline. */
 export const KEPT_ON_DEVICE = { meta: { persist: true }, gcTime: Infinity } as const;
 
+/** Ties the stored cache to one sign-in: a second browser tab may still write an earlier one's. */
+const ownerMark = (token: string | null): string => token?.slice(-6) ?? '';
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: STORAGE_KEYS.cache,
     retry: removeOldestQuery,
+    serialize: (client) =>
+      JSON.stringify({ ...client, owner: ownerMark(store.getState().session.token) }),
+    async deserialize(text) {
+      const { owner, ...client } = JSON.parse(text);
+      return owner === ownerMark(await tokenStore.read())
+        ? client
+        : { ...client, buster: 'foreign' };
+    },
   }),
-  maxAge: 30 * DAY_MS,
+  maxAge: STORED_MS,
   hydrateOptions: { defaultOptions: { queries: { gcTime: DAY_MS } } },
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
-    shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
+    shouldDehydrateQuery: (query) =>
+      query.meta?.persist === true && query.state.dataUpdatedAt > Date.now() - STORED_MS,
     serializeData: (data) =>
       data?.pageParams
         ? {
@@ -60,6 +75,15 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
         : data,
   },
 };
+
+/** What the device kept is shown at once, but never trusted as current. */
+export const distrustStoredCache = (): Promise<void> =>
+  queryClient.invalidateQueries({ refetchType: 'none' });
+
+/** Tabs stay mounted, so moving between screens is what brings old figures up to date. */
+export function refreshStale(): void {
+  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}
 
 export async function wipeCache(): Promise<void> {
   queryClient.clear();

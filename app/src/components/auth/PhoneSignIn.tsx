@@ -74,7 +74,6 @@ export function PhoneSignIn({ delivery }: Props): ReactElement {
         form={form}
         name="phone"
         label={t('auth.phone')}
-        placeholder={t('auth.phoneExample')}
         hint={t('auth.phoneHint')}
         autoComplete="tel"
         onSubmitEditing={form.submit}

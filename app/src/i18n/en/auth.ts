@@ -1,10 +1,9 @@
 export const auth = {
-  tagline: 'Know who has paid. Let reminders do the chasing.',
+  tagline: 'Know who has paid.\nLet reminders do the chasing.',
   method: 'Way to sign in',
   byPhone: 'Phone',
   byEmail: 'Email',
   phone: 'Mobile number',
-  phoneExample: '98765 43210',
   phoneHint: 'Outside India, start with + and the country code.',
   sendCode: 'Send code',
   code: 'Code',

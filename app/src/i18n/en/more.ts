@@ -13,5 +13,5 @@ export const more = {
   Account: { title: 'Account', hint: 'Name, password and sign out' },
   Help: { title: 'Help & feedback', hint: 'Ask a question or request a feature' },
   AcceptInvite: { title: 'Invites', hint: 'An institute has invited you' },
-  DemoPanel: { title: 'Demo panel', hint: 'Move the clock and read sent messages' },
+  DemoPanel: { title: 'Demo panel', hint: 'Test clock and sent messages' },
 } as const;

@@ -1,5 +1,6 @@
 import { newInstitute } from '@fees/core/api/institutes';
 import { CURRENCIES, currencySymbol } from '@fees/core/money';
+import { formatPhone } from '@fees/core/phone';
 import { isTimeZone, timeZoneNames } from '@fees/core/zone';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -91,7 +92,9 @@ export function CreateInstitutePage(): ReactElement {
       <Notice
         tone="neutral"
         icon="people-outline"
-        message={t('auth.institute.invited', { contact: user.phone ?? user.email ?? '' })}
+        message={t('auth.institute.invited', {
+          contact: user.phone ? formatPhone(user.phone) : (user.email ?? ''),
+        })}
         action={{ label: t('auth.institute.checkInvites'), onPress: refreshMe }}
       />
     </FormPage>
