@@ -124,6 +124,12 @@ export function withdrawDue(due: Due, today: Day): void {
   Object.assign(due, { withdrawnOn: today, amount: 0, riseAmount: 0, riseOn: null });
 }
 
+/** Unlike a charge that archiving withdrew, a removed one never comes back. */
+export function removeCharge(due: Due, today: Day): void {
+  withdrawDue(due, today);
+  due.listAmount = 0;
+}
+
 export function waiveDue(ledger: Ledger, due: Due, today: Day): void {
   due.waivedOn = today;
   due.waivedSeq = nextSeq(ledger);

@@ -1,6 +1,6 @@
 import { addDays, earlier, firstDay, later, monthOf, type Day, type Month } from '../calendar';
-import { addDue, feeDueId, nextSeq, withdrawDue } from './entries';
-import { isBilled, isOneTime, periodMonths, termsFor } from './periods';
+import { addDue, feeDueId, nextSeq, resumeFee, withdrawDue } from './entries';
+import { isBilled, isOneTime, payByWhenEntered, periodMonths, termsFor } from './periods';
 import { isUpcoming } from './status';
 import type { Due, DueTerms, Fee, Ledger, PlanBook, PlanTerms } from './types';
 
@@ -116,5 +116,20 @@ export function repriceDues(
       due.riseOn = today;
     }
     Object.assign(due, { listAmount, discount, amount });
+  }
+}
+
+/** Undoes archiving. The months in between are never billed. */
+export function restoreLedger(ledger: Ledger, plans: PlanBook, today: Day): void {
+  ledger.archived = false;
+  for (const fee of ledger.fees) resumeFee(fee, planOf(plans, fee), today);
+  for (const due of ledger.dues) {
+    const isWithdrawnCharge =
+      due.kind === 'charge' && due.withdrawnOn !== null && due.listAmount > 0;
+    if (!isWithdrawnCharge || monthOf(due.dueDate) < monthOf(today)) continue;
+    due.withdrawnOn = null;
+    due.seq = nextSeq(ledger);
+    due.amount = due.loweredTo ?? due.listAmount;
+    due.payBy = payByWhenEntered(due.dueDate, today);
   }
 }

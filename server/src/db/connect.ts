@@ -1,0 +1,48 @@
+import Database from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import pg from 'pg';
+import type { Db, Tables } from './schema';
+
+/** Kysely prepares a statement anew for each query, which costs more than most queries do. */
+function reusingStatements(database: Database.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 500,
+    maxSize: 500_000,
+    sizeCalculation: (_statement, text) => text.length,
+    // Taking the write lock at once makes a second process wait its turn instead of failing.
+    memoMethod: (text) => database.prepare(text === 'begin' ? 'begin immediate' : text),
+  });
+  return {
+    close: () => database.close(),
+    prepare: (text) => {
+      // SQLite rolls back by itself on a full disk, and a second rollback would hide that error.
+      const isMoot = text === 'rollback' && !database.inTransaction;
+      return statements.memo(isMoot ? 'select 1' : text);
+    },
+  };
+}
+
+/** `file` may be `:memory:`. */
+export function openSqlite(file: string): Db {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma('cache_size = -32000');
+  return new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: reusingStatements(database) }),
+  });
+}
+
+// Amounts and their sums stay far below 2^53, so they are safe as numbers.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function openPostgres(url: string, onError: (error: Error) => void): Db {
+  const pool = new pg.Pool({ connectionString: url, max: 10, connectionTimeoutMillis: 10_000 });
+  // Without listeners, a connection lost in a database restart would end the process.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', onError));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}

@@ -1,0 +1,56 @@
+// Where SQLite and PostgreSQL differ. No other file asks which one it is talking to.
+import {
+  SqliteAdapter,
+  sql,
+  type Expression,
+  type Kysely,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { Db } from './schema';
+
+export function isSqlite<Schema>(db: Kysely<Schema>): boolean {
+  return db.getExecutor().adapter instanceof SqliteAdapter;
+}
+
+export const textType = (db: Kysely<unknown>): string =>
+  isSqlite(db) ? 'text' : 'text collate "C"';
+
+export async function currentSchema(db: Db): Promise<string | undefined> {
+  if (isSqlite(db)) return undefined;
+  const { rows } = await sql<{ name: string }>`select current_schema() as name`.execute(db);
+  return rows[0]?.name;
+}
+
+/** Holds the selected rows until the transaction ends. SQLite has one writer anyway. */
+export function locking<Schema, Table extends keyof Schema, Row>(
+  db: Db,
+  query: SelectQueryBuilder<Schema, Table, Row>,
+): SelectQueryBuilder<Schema, Table, Row> {
+  return isSqlite(db) ? query : query.forNoKeyUpdate();
+}
+
+/** Several reads that see one moment, so that a payment cannot fall between two of them. */
+export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
+  if (isSqlite(db)) return db.connection().execute(read);
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(read);
+}
+
+/** `column in (values)` as one parameter: any number of values, none included, and one statement. */
+export function isAmong(db: Db, column: string, values: readonly string[]): Expression<SqlBool> {
+  return isSqlite(db)
+    ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+}
+
+/** A plain substring test: `%` and `_` in what the user typed are just characters. */
+export function contains(db: Db, column: string, part: string): Expression<SqlBool> {
+  return sql<SqlBool>`${sql.raw(isSqlite(db) ? 'instr' : 'strpos')}(${sql.ref(column)}, ${part}) > 0`;
+}
+
+/** How many institutes a job works on at once. */
+export const jobConcurrency = (db: Db): number => (isSqlite(db) ? 1 : 4);

@@ -1,0 +1,67 @@
+import { chunk } from 'lodash-es';
+import { isAmong } from './dialect';
+import type { Db, RecordTable, Tables } from './schema';
+
+const ROWS_PER_INSERT = 100;
+
+// Kysely cannot type a query whose table is a type parameter, so these work on an untyped view.
+type AnyRow = Record<string, unknown>;
+const untyped = (db: Db): ReturnType<typeof db.withTables<{ table: AnyRow }>> => db.withTables();
+
+export async function insertRows<Name extends keyof Tables>(
+  db: Db,
+  table: Name,
+  rows: readonly Tables[Name][],
+): Promise<void> {
+  for (const some of chunk(rows, ROWS_PER_INSERT)) {
+    await untyped(db)
+      .insertInto(table as 'table')
+      .values(some as unknown as AnyRow[])
+      .execute();
+  }
+}
+
+function changedColumns(before: AnyRow, after: AnyRow): AnyRow | undefined {
+  let changes: AnyRow | undefined;
+  for (const column in after) {
+    if (after[column] !== before[column]) (changes ??= {})[column] = after[column];
+  }
+  return changes;
+}
+
+/** Writes the difference between two sets of rows. Rows that change alike share one statement. */
+export async function saveRows<Name extends RecordTable>(
+  db: Db,
+  table: Name,
+  before: readonly Tables[Name][],
+  after: readonly Tables[Name][],
+): Promise<void> {
+  const unmatched = new Map(before.map((row) => [row.id, row]));
+  const added: Tables[Name][] = [];
+  const updates = new Map<string, { changes: AnyRow; ids: string[] }>();
+  for (const row of after) {
+    const old = unmatched.get(row.id);
+    unmatched.delete(row.id);
+    if (!old) added.push(row);
+    const changes = old && changedColumns(old as unknown as AnyRow, row as unknown as AnyRow);
+    if (!changes) continue;
+    const key = JSON.stringify(changes);
+    const update = updates.get(key) ?? { changes, ids: [] };
+    update.ids.push(row.id);
+    updates.set(key, update);
+  }
+  if (unmatched.size > 0) {
+    await untyped(db)
+      .deleteFrom(table as 'table')
+      .where(isAmong(db, 'id', [...unmatched.keys()]))
+      .execute();
+  }
+  for (const { changes, ids } of updates.values()) {
+    await untyped(db)
+      .updateTable(table as 'table')
+      .set(changes)
+      .where(isAmong(db, 'id', ids))
+      .execute();
+  }
+  await insertRows(db, table, added);
+}

@@ -1,0 +1,159 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { chunk, partition } from 'lodash-es';
+import pLimit from 'p-limit';
+import {
+  MINUTE_MS,
+  addDays,
+  addMs,
+  earlier,
+  lastDay,
+  monthOf,
+  type Instant,
+} from '@fees/core/calendar';
+import { isUpcoming } from '@fees/core/ledger/status';
+import type { PlanBook } from '@fees/core/ledger/types';
+import { dayAt, instantAt } from '@fees/core/zone';
+import { isAmong, jobConcurrency } from '../db/dialect';
+import type { StudentRow } from '../db/schema';
+import { changeInstitute, type Change } from '../institutes/change';
+import type { Job } from '../jobs/runner';
+import { loadPlanBook } from '../plans/book';
+import type { Services } from '../services';
+import { commitReworks, rework, type Rework } from './change';
+import { loadLedgers, loadSchedules } from './load';
+
+// Sized so that one transaction holds up a request for a few hundredths of a second at most.
+const RAISES_AT_ONCE = 250;
+const REPLAYS_AT_ONCE = 25;
+const RETRY_MS = 5 * MINUTE_MS;
+
+export const nextMidnight = (now: Instant, timeZone: string): Instant =>
+  instantAt(addDays(dayAt(now, timeZone), 1), 0, timeZone);
+
+/**
+ * An upcoming due of a student with no credit has no history to replay: no money can reach it,
+ * and it changes no older due. Returns the students for whom that did not hold.
+ */
+async function raiseWithoutHistory(
+  change: Change,
+  plans: PlanBook,
+  students: StudentRow[],
+): Promise<StudentRow[]> {
+  const { today } = change;
+  const stored = await loadSchedules(change.db, students, lastDay(monthOf(today)));
+  const tried = stored.map((ledger) => rework(change, plans, ledger));
+  const isSimple = ({ before, after }: Rework): boolean =>
+    before.dues.every((due) => due.paidAmount === 0) &&
+    after.dues.every((due) => isUpcoming(due, today));
+  const [simple, others] = partition(tried, isSimple);
+  for (const { before, after } of simple) {
+    const [old, fresh] = [before.student.nextLateFeeOn, after.student.nextLateFeeOn];
+    after.student.nextLateFeeOn = old && fresh ? earlier(old, fresh) : (old ?? fresh);
+  }
+  await commitReworks(change, plans, simple);
+  return others.map(({ before }) => before.student);
+}
+
+/** Works on the students of `ids`, and returns those who still need a full replay. */
+async function raiseSome(change: Change, ids: string[]): Promise<string[]> {
+  const students = await currentRows(change, ids);
+  const [simple, others] = partition(
+    students,
+    ({ credit, nextLateFeeOn }) =>
+      credit === 0 && (nextLateFeeOn === null || nextLateFeeOn > change.today),
+  );
+  const rest = await raiseWithoutHistory(change, await loadPlanBook(change), simple);
+  return [...others, ...rest].map(({ id }) => id);
+}
+
+async function replaySome(change: Change, ids: string[]): Promise<void> {
+  const plans = await loadPlanBook(change);
+  const stored = await loadLedgers(change.db, await currentRows(change, ids));
+  await commitReworks(
+    change,
+    plans,
+    stored.map((ledger) => rework(change, plans, ledger)),
+  );
+}
+
+async function runNight(services: Services, instituteId: string, timeZone: string): Promise<void> {
+  const { db, clock } = services;
+  const startedAt = clock.now();
+  const today = dayAt(startedAt, timeZone);
+  const waiting = await db
+    .selectFrom('students')
+    .select('id')
+    .where('instituteId', '=', instituteId)
+    .where((eb) => eb('nextRaiseOn', '<=', today).or('nextLateFeeOn', '<=', today))
+    .orderBy('id')
+    .execute();
+  const toReplay: string[] = [];
+  for (const ids of chunk(
+    waiting.map(({ id }) => id),
+    RAISES_AT_ONCE,
+  )) {
+    toReplay.push(
+      ...(await changeInstitute(services, instituteId, null, (change) => raiseSome(change, ids))),
+    );
+    await yieldToRequests();
+  }
+  for (const ids of chunk(toReplay, REPLAYS_AT_ONCE)) {
+    await changeInstitute(services, instituteId, null, (change) => replaySome(change, ids));
+    await yieldToRequests();
+  }
+  await db
+    .updateTable('institutes')
+    .set({ nextNightAt: nextMidnight(startedAt, timeZone) })
+    .where('id', '=', instituteId)
+    .where('timeZone', '=', timeZone)
+    .execute();
+}
+
+/** Read again under the lock: since they were listed, another server may have done them. */
+function currentRows({ db, today }: Change, ids: string[]): Promise<StudentRow[]> {
+  return db
+    .selectFrom('students')
+    .selectAll()
+    .where(isAmong(db, 'id', ids))
+    .where((eb) => eb('nextRaiseOn', '<=', today).or('nextLateFeeOn', '<=', today))
+    .execute();
+}
+
+/** At each institute's midnight: raises dues with their reminders, and adds late fees. */
+export const nightlyJob: Job = {
+  name: 'nightly',
+
+  async nextAt({ db }) {
+    const { at } = await db
+      .selectFrom('institutes')
+      .select((eb) => eb.fn.min<Instant | null>('nextNightAt').as('at'))
+      .executeTakeFirstOrThrow();
+    return at;
+  },
+
+  async run(services, signal) {
+    const { db, clock, log } = services;
+    const institutes = await db
+      .selectFrom('institutes')
+      .select(['id', 'timeZone'])
+      .where('nextNightAt', '<=', clock.now())
+      .execute();
+    await pLimit(jobConcurrency(db)).map(institutes, async ({ id, timeZone }) => {
+      if (signal.aborted) return;
+      try {
+        await runNight(services, id, timeZone);
+      } catch (error) {
+        log.error(
+          { err: error, instituteId: id },
+          "An institute's night failed, and will be tried again.",
+        );
+        await db
+          .updateTable('institutes')
+          .set({ nextNightAt: addMs(clock.now(), RETRY_MS) })
+          .where('id', '=', id)
+          .execute();
+      }
+      await yieldToRequests();
+    });
+  },
+};

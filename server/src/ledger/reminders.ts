@@ -1,0 +1,96 @@
+import { chunk, groupBy } from 'lodash-es';
+import type { Due, PlanBook } from '@fees/core/ledger/types';
+import { planReminders, type Offsets } from '@fees/core/reminders/plan';
+import { isAmong } from '../db/dialect';
+import { saveRows } from '../db/rows';
+import type { DueRow, FeeRow, ReminderRow, StudentRow } from '../db/schema';
+import type { Change } from '../institutes/change';
+import { loadPlanBook } from '../plans/book';
+import { IS_OPEN } from './queries';
+
+const NO_OFFSETS: Offsets = { reminderOffsets: [], followUpOffsets: [] };
+
+export interface Debtor {
+  student: StudentRow;
+  fees: readonly Pick<FeeRow, 'seq' | 'feePlanId'>[];
+  /** The dues that are open, or just were. */
+  dues: readonly Due[];
+  /** Ids of the dues that a night raised in this change. */
+  raisedByNight?: ReadonlySet<string>;
+}
+
+/** Charges and opening balances take the reminder settings of the student's first plan. */
+function offsetsFor(due: Due, { fees }: Debtor, plans: PlanBook): Offsets {
+  const planId = due.feePlanId ?? fees.toSorted((a, b) => a.seq - b.seq)[0]?.feePlanId;
+  return plans.get(planId ?? '') ?? NO_OFFSETS;
+}
+
+/** Brings the queue in line with the dues, in the transaction that changed them. */
+export async function syncReminders(
+  change: Change,
+  plans: PlanBook,
+  debtors: readonly Debtor[],
+): Promise<void> {
+  const { db, institute, now } = change;
+  const dueIds = debtors.flatMap(({ dues }) => dues.map(({ id }) => id));
+  if (dueIds.length === 0) return;
+  const before = await db
+    .selectFrom('reminders')
+    .selectAll()
+    .where(isAmong(db, 'dueId', dueIds))
+    .execute();
+  const byDue = groupBy(before, 'dueId');
+  const optOuts = await change.from('payers').select('phone').where('optedOut', '=', 1).execute();
+  const optedOut = new Set(optOuts.map(({ phone }) => phone));
+
+  const after = debtors.flatMap((debtor) => {
+    const { student } = debtor;
+    const owner = { instituteId: institute.id, studentId: student.id };
+    const recipient = {
+      archived: student.status === 'archived',
+      optedOut: optedOut.has(student.payerPhone),
+      phoneValid: student.phoneValid === 1,
+    };
+    return debtor.dues.flatMap((due) => {
+      const offsets = offsetsFor(due, debtor, plans);
+      const keepsMissedTimes = debtor.raisedByNight?.has(due.id) ?? false;
+      const facts = { due, offsets, recipient, sendTime: institute, now, keepsMissedTimes };
+      return planReminders(byDue[due.id] ?? [], facts).map(
+        (row) => Object.assign(row, owner) as ReminderRow,
+      );
+    });
+  });
+  await saveRows(db, 'reminders', before, after);
+}
+
+const STUDENTS_AT_ONCE = 500;
+
+/** For changes that move no money: the hour, the zone, a plan's offsets, an opt-out. */
+export async function replanReminders(
+  change: Change,
+  studentIds: readonly string[],
+): Promise<void> {
+  const { db } = change;
+  const plans = await loadPlanBook(change);
+  for (const ids of chunk(studentIds, STUDENTS_AT_ONCE)) {
+    const students = await change.findAll('students', ids);
+    const theirs = isAmong(db, 'studentId', ids);
+    const fees = groupBy(
+      await db.selectFrom('fees').selectAll().where(theirs).execute(),
+      'studentId',
+    );
+    const open: DueRow[] = await db
+      .selectFrom('dues')
+      .selectAll()
+      .where(theirs)
+      .where(IS_OPEN)
+      .execute();
+    const dues = groupBy(open, 'studentId');
+    const debtors = students.map((student) => ({
+      student,
+      fees: fees[student.id] ?? [],
+      dues: dues[student.id] ?? [],
+    }));
+    await syncReminders(change, plans, debtors);
+  }
+}

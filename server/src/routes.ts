@@ -1,0 +1,22 @@
+import { authRoutes } from './auth/routes';
+import { feeRoutes } from './fees/routes';
+import type { Route } from './http/route';
+import { instituteRoutes } from './institutes/routes';
+import { paymentRoutes } from './payments/routes';
+import { planRoutes } from './plans/routes';
+import { studentRoutes } from './students/routes';
+
+export const ROUTES: Route[] = [
+  // Accounts
+  ...authRoutes,
+  ...instituteRoutes,
+  // Students and classes
+  ...studentRoutes,
+  // Fees
+  ...planRoutes,
+  ...feeRoutes,
+  // Payments
+  ...paymentRoutes,
+  // Totals
+  // Reminders
+];
