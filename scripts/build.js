@@ -54,11 +54,12 @@ function buildServer() {
       banner: {
         js: [
           "import { createRequire as bundleRequire } from 'node:module';",
-          'const require = bundleRequire(import.meta.url), __dirname = import.meta.dirname;',
+          'const require = bundleRequire(import.meta.url);',
+          // The OpenAPI page looks for its files in `../static`, which this makes `dist/static`.
+          "const __dirname = import.meta.dirname + '/lib';",
         ].join('\n'),
       },
     });
-    // The OpenAPI page reads its files from `static` beside its code.
     await cp(join(ROOT, 'node_modules/@fastify/swagger-ui/static'), join(ROOT, 'dist/static'), {
       recursive: true,
       filter: (path) => !path.endsWith('.map'),

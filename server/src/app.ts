@@ -1,12 +1,17 @@
 import cors from '@fastify/cors';
-import fastifyStatic from '@fastify/static';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { SERVER_TIME_HEADER } from '@fees/core/api/common';
-import { answerError, notFound } from './http/errors';
+import { answerError } from './http/errors';
+import { addSecurityHeaders, limitRequestRate } from './http/guards';
+import { serveOpenApi } from './http/openApi';
 import { registerRoutes } from './http/register';
 import type { Route } from './http/route';
+import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
+
+const BODY_LIMIT = 1024 * 1024;
+const SLOWEST_UPLOAD_MS = 120_000;
 
 export async function buildApp(
   services: Services,
@@ -15,6 +20,10 @@ export async function buildApp(
   const app = Fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.config.TRUST_PROXY,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -33,12 +42,20 @@ export async function buildApp(
     (_request, body, done) => done(null, body),
   );
 
+  await addSecurityHeaders(app);
   // Sign-in is by bearer token, never by cookie, so any origin may ask.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER],
   });
+  await serveOpenApi(app);
   await app.register(async (api) => {
+    if (!services.demo) await limitRequestRate(api, services.config.REQUESTS_PER_MINUTE);
+    // The route's pattern is logged, not the address asked for, which can hold a name or a key.
+    api.addHook('onResponse', async ({ log, method, routeOptions }, reply) => {
+      const ms = Math.round(reply.elapsedTime);
+      log.debug({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'Answered.');
+    });
     api.addHook('onSend', async (_request, reply) => {
       void reply
         .header(SERVER_TIME_HEADER, services.clock.now())
@@ -47,12 +64,6 @@ export async function buildApp(
     registerRoutes(api, services, routes);
   });
 
-  const { WEB_DIR } = services.config;
-  if (WEB_DIR) await app.register(fastifyStatic, { root: WEB_DIR, preCompressed: true });
-  app.setNotFoundHandler((request, reply) => {
-    if (!WEB_DIR || request.method !== 'GET' || request.url.startsWith('/api/'))
-      throw notFound('route');
-    return reply.sendFile('index.html');
-  });
+  await serveWebApp(app, services.config.WEB_DIR);
   return app;
 }

@@ -1,11 +1,10 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { pino } from 'pino';
+import { once } from 'lodash-es';
+import type { Logger } from 'pino';
 import { buildApp } from './app';
 import { consoleCodes } from './auth/codes';
 import { systemClock } from './clock';
 import type { Config } from './config';
-import { openPostgres, openSqlite } from './db/connect';
+import { openSqlite } from './db/connect';
 import { migrate } from './db/migrate';
 import { demoRoutes } from './demo/routes';
 import { DemoWorld } from './demo/world';
@@ -13,39 +12,56 @@ import { noGateway } from './gateways/gateway';
 import type { Route } from './http/route';
 import { JOBS } from './jobs';
 import { startJobs, type Job } from './jobs/runner';
+import { backupJob } from './operator/backups';
+import { openDatabase } from './operator/database';
 import { ROUTES } from './routes';
 import type { Services } from './services';
 
+const IDLE_CHECK_MS = 100;
+const SLOW_CLIENT_GRACE_MS = 20_000;
+
 async function listen(services: Services, routes: Route[], jobs: Job[]): Promise<void> {
+  const { config, db, log } = services;
   const app = await buildApp(services, routes);
-  await app.listen({ host: services.config.HOST, port: services.config.PORT });
+  await app.listen({ host: config.HOST, port: config.PORT }).catch((cause: unknown) => {
+    throw new Error(`Cannot listen on HOST ${config.HOST} and PORT ${config.PORT}.`, { cause });
+  });
   const stopJobs = startJobs(services, jobs);
-  const stop = async (): Promise<void> => {
+
+  // Only once, because under npm a Ctrl-C arrives twice.
+  const stop = once(async () => {
+    log.info('Stopping, once what is under way is finished.');
+    // A connection that was busy when closing began would otherwise be kept alive after its answer.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
+    setTimeout(() => app.server.closeAllConnections(), SLOW_CLIENT_GRACE_MS).unref();
     await Promise.all([app.close(), stopJobs()]);
-    await services.db.destroy();
+    await db.destroy();
+    log.info('Stopped.');
+  });
+  process.on('SIGTERM', stop).on('SIGINT', stop);
+}
+
+export async function realServices(config: Config, log: Logger): Promise<Services> {
+  const db = await openDatabase(config, log);
+  return {
+    db,
+    config,
+    log,
+    clock: systemClock,
+    gateway: noGateway,
+    codes: consoleCodes,
+    demo: false,
   };
-  process.once('SIGTERM', () => void stop()).once('SIGINT', () => void stop());
 }
 
-export async function serve(config: Config): Promise<void> {
-  const log = pino({ level: config.LOG_LEVEL });
-  if (!config.DATABASE_URL) mkdirSync(config.DATA_DIR, { recursive: true });
-  const db = config.DATABASE_URL
-    ? openPostgres(config.DATABASE_URL, (error) =>
-        log.error({ err: error }, 'A database connection was lost.'),
-      )
-    : openSqlite(join(config.DATA_DIR, 'fees.sqlite'));
-  await migrate(db);
-  await listen(
-    { db, config, log, clock: systemClock, gateway: noGateway, codes: consoleCodes, demo: false },
-    ROUTES,
-    JOBS,
-  );
+export async function serve(config: Config, log: Logger): Promise<void> {
+  const backups = config.NIGHTLY_BACKUPS && !config.DATABASE_URL ? [backupJob()] : [];
+  await listen(await realServices(config, log), ROUTES, [...JOBS, ...backups]);
 }
 
-export async function serveDemo(config: Config): Promise<void> {
+export async function serveDemo(config: Config, log: Logger): Promise<void> {
   const db = openSqlite(':memory:');
   await migrate(db);
-  const world = new DemoWorld(db, config, pino({ level: config.LOG_LEVEL }));
+  const world = new DemoWorld(db, config, log);
   await listen(world.services, [...ROUTES, ...demoRoutes(world)], world.jobs);
 }

@@ -33,6 +33,7 @@ export const REMINDER_REASONS = [
   'skipped',
   'superseded',
   'invalid_phone',
+  'restored',
 ] as const;
 export type ReminderReason = (typeof REMINDER_REASONS)[number];
 

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
@@ -23,6 +23,13 @@ function reusingStatements(database: Database.Database): SqliteDatabase {
   };
 }
 
+/** Kysely migrates SQLite outside a transaction, where a crash would leave half a schema. */
+class AtomicMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
 /** `file` may be `:memory:`. */
 export function openSqlite(file: string): Db {
   const database = new Database(file);
@@ -30,9 +37,9 @@ export function openSqlite(file: string): Db {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('cache_size = -32000');
-  return new Kysely<Tables>({
-    dialect: new SqliteDialect({ database: reusingStatements(database) }),
-  });
+  const dialect = new SqliteDialect({ database: reusingStatements(database) });
+  dialect.createAdapter = () => new AtomicMigrations();
+  return new Kysely<Tables>({ dialect });
 }
 
 // Amounts and their sums stay far below 2^53, so they are safe as numbers.

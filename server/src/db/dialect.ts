@@ -32,7 +32,17 @@ export function locking<Schema, Table extends keyof Schema, Row>(
 
 /** Several reads that see one moment, so that a payment cannot fall between two of them. */
 export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
-  if (isSqlite(db)) return db.connection().execute(read);
+  if (isSqlite(db)) {
+    // An operator's command shares the file, so holding the one connection is not enough.
+    return db.connection().execute(async (connection) => {
+      await sql`begin deferred`.execute(connection);
+      try {
+        return await read(connection);
+      } finally {
+        await sql`rollback`.execute(connection);
+      }
+    });
+  }
   return db
     .transaction()
     .setIsolationLevel('repeatable read')

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { ErrorAnswer } from '@fees/core/api/common';
+import { databaseFault } from '../db/faults';
 
 /** An error whose message is written for the user. */
 export class Refusal extends Error {
@@ -48,7 +49,10 @@ export function answerError(
   let refusal = asRefusal(error);
   if (!refusal) {
     request.log.error({ err: error }, 'A request failed.');
-    refusal = new Refusal(500, 'server_error', 'The server ran into a problem. Please try again.');
+    const fault = databaseFault(error);
+    refusal = fault
+      ? new Refusal(503, fault.code, fault.message)
+      : new Refusal(500, 'server_error', 'The server ran into a problem. Please try again.');
   }
   const { status, code, message, fields } = refusal;
   void reply.status(status).send({ error: { code, message, fields } } satisfies ErrorAnswer);
