@@ -135,8 +135,12 @@ export async function register(serverUrl: string, fields: object = {}): Promise<
 }
 
 /** Registers a user and creates their institute. */
-export async function createOwner(serverUrl: string, fields: object = {}): Promise<Owner> {
-  const account = await register(serverUrl);
+export async function createOwner(
+  serverUrl: string,
+  fields: object = {},
+  user: object = {},
+): Promise<Owner> {
+  const account = await register(serverUrl, user);
   const institute = await new ApiClient(serverUrl, account.token).post('/api/institutes', {
     name: 'Sample Classes',
     currency: 'INR',

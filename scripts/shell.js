@@ -15,8 +15,6 @@ export function launch([program, ...args], { env, ...options } = {}) {
   return spawn(program, args, {
     cwd: ROOT,
     stdio: 'inherit',
-    // On Windows npm and its tools are batch files, which only a shell starts.
-    shell: process.platform === 'win32',
     env: { ...process.env, PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     ...options,
   });

@@ -6,6 +6,7 @@ const TASKS = {
   bench: { needs: { web: 'compressed' }, command: ['tsx', 'bench/run.ts'] },
   e2e: { needs: { web: 'plain' }, command: ['playwright', 'test'] },
   phone: { needs: {}, command: ['tsx', 'scripts/phone.ts'] },
+  'release-database': { needs: {}, command: ['tsx', 'scripts/make-release-database.ts'] },
   test: { needs: { web: 'compressed' }, command: ['tsx', 'scripts/test.ts'] },
   'test:system': { needs: {}, command: ['vitest', 'run', '--project', 'system'] },
 };
