@@ -41,6 +41,12 @@ export async function buildApp(
     { parseAs: 'buffer' },
     (_request, body, done) => done(null, body),
   );
+  // Some gateways post their delivery reports as a form.
+  app.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
+  );
 
   await addSecurityHeaders(app);
   // Sign-in is by bearer token, never by cookie, so any origin may ask.

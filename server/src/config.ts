@@ -39,6 +39,7 @@ const settings = z.object({
   BACKUP_DAYS: wholeNumber(1, 3650).default(14),
   BACKUP_HOUR_UTC: wholeNumber(0, 23).default(21),
   BACKUP_COPY_COMMAND: z.string().optional(),
+  GATEWAY_FILE: z.string().optional(),
   SIGN_UP_OPEN: flag(true),
   OWNERS_CHOOSE_TIER: flag(true),
   CODES_PER_DAY: wholeNumber(1, 1e9).default(2000),

@@ -1,14 +1,13 @@
 import { once } from 'lodash-es';
 import type { Logger } from 'pino';
 import { buildApp } from './app';
-import { consoleCodes } from './auth/codes';
 import { systemClock } from './clock';
 import type { Config } from './config';
 import { openSqlite } from './db/connect';
 import { migrate } from './db/migrate';
 import { demoRoutes } from './demo/routes';
 import { DemoWorld } from './demo/world';
-import { noGateway } from './gateways/gateway';
+import { connectGateway } from './gateways/connect';
 import type { Route } from './http/route';
 import { JOBS } from './jobs';
 import { startJobs, type Job } from './jobs/runner';
@@ -42,14 +41,14 @@ async function listen(services: Services, routes: Route[], jobs: Job[]): Promise
 }
 
 export async function realServices(config: Config, log: Logger): Promise<Services> {
+  const senders = connectGateway(config, log);
   const db = await openDatabase(config, log);
   return {
     db,
     config,
     log,
     clock: systemClock,
-    gateway: noGateway,
-    codes: consoleCodes,
+    ...senders,
     demo: false,
   };
 }
