@@ -50,6 +50,8 @@ export interface InstituteRow {
   reminderChannel: Channel;
   reminderHour: number;
   remindersPausedAt: Instant | null;
+  /** Set while the owner's request to delete everything waits. No reminder is sent meanwhile. */
+  deletionRequestedAt: Instant | null;
   gatewayApproved: Flag;
   planTier: PlanTier;
   ownerId: string;
@@ -176,11 +178,21 @@ export interface ActivityRow extends OfInstitute {
   at: Instant;
 }
 
+export interface FeedbackRow {
+  id: string;
+  userId: string;
+  text: string;
+  status: 'open' | 'answered';
+  answer: string | null;
+  createdAt: Instant;
+}
+
 export interface Tables {
   users: UserRow;
   sessions: { tokenHash: string; userId: string; expiresAt: Instant };
   signInCodes: { phone: string; codeHash: string; tries: number; expiresAt: Instant };
   throttles: { key: string; count: number; resetAt: Instant };
+  feedback: FeedbackRow;
   institutes: InstituteRow;
   memberships: MembershipRow;
   subjects: OfInstitute & { id: string; name: string };
@@ -214,6 +226,7 @@ export const TABLE_ORDER = Object.keys({
   sessions: 0,
   signInCodes: 0,
   throttles: 0,
+  feedback: 0,
   institutes: 0,
   memberships: 0,
   subjects: 0,

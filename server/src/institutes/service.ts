@@ -61,6 +61,7 @@ export function createInstitute(
       reminderChannel: input.reminderChannel ?? 'whatsapp',
       reminderHour: input.reminderHour ?? 9,
       remindersPausedAt: null,
+      deletionRequestedAt: null,
       // The gateway costs the operator money, and the first institute is the operator's own.
       gatewayApproved: toFlag(services.demo || !other),
       planTier: input.planTier ?? 'free',

@@ -33,6 +33,16 @@ create table signInCodes (
 
 create table throttles (key text not null primary key, count integer not null, resetAt text not null);
 
+create table feedback (
+  ${ID},
+  userId text not null references users (id) on delete cascade,
+  "text" text not null,
+  status text not null,
+  answer text,
+  createdAt text not null
+);
+create index feedback_by_user on feedback (userId, createdAt);
+
 create table institutes (
   ${ID},
   name text not null,
@@ -43,6 +53,7 @@ create table institutes (
   reminderChannel text not null,
   reminderHour integer not null,
   remindersPausedAt text,
+  deletionRequestedAt text,
   gatewayApproved integer not null,
   planTier text not null,
   ownerId text not null references users (id),

@@ -9,7 +9,7 @@ export async function runDdl(db: Kysely<unknown>, script: string): Promise<void>
   const portable = script
     .replace(/--.*/g, '')
     .replace(/\b[a-z]+[A-Z]\w*\b/g, '"$&"')
-    .replace(/\btext\b/g, textType(db));
+    .replace(/\btext\b(?!")/g, textType(db));
   for (const statement of portable.split(';').filter((part) => part.trim() !== '')) {
     await sql.raw(statement).execute(db);
   }
