@@ -4,4 +4,5 @@ export const STORAGE_KEYS = {
   institute: 'fees.institute',
   clockSkew: 'fees.clockSkew',
   cache: 'fees.cache',
+  outbox: 'fees.outbox',
 } as const;

@@ -6,8 +6,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, QueryFallback } from '../components/ui';
 import { MeContext, useMeQuery } from '../hooks/useMe';
 import { MembershipContext } from '../hooks/useMembership';
+import { signOutWithWarning, useOutboxSync } from '../hooks/useOutbox';
 import { useClientState } from '../redux/store';
-import { signOut } from '../services/session';
 import { space } from '../theme';
 import { InstituteStack, WelcomeStack } from './Stacks';
 
@@ -15,13 +15,14 @@ export function SignedInApp(): ReactElement {
   const { t } = useTranslation();
   const me = useMeQuery();
   const chosenId = useClientState((state) => state.session.instituteId);
+  useOutboxSync(me.data?.user.id);
 
   if (!me.data) {
     return (
       <SafeAreaView style={styles.waiting}>
         <QueryFallback query={me} />
         {me.isFetching ? null : (
-          <Button variant="text" label={t('common.signOut')} onPress={signOut} />
+          <Button variant="text" label={t('common.signOut')} onPress={signOutWithWarning} />
         )}
       </SafeAreaView>
     );

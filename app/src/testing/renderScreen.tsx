@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
@@ -6,6 +7,7 @@ import { Provider } from 'react-redux';
 import { Overlays } from '../components/ui/Overlays';
 import { MeContext } from '../hooks/useMe';
 import { MembershipContext } from '../hooks/useMembership';
+import { outboxRead } from '../redux/outbox';
 import { sessionChanged } from '../redux/session';
 import { store } from '../redux/store';
 import { toastHidden } from '../redux/toast';
@@ -60,6 +62,8 @@ export async function renderInApp(
   { routes = {}, now = '2027-03-01T04:30:00.000Z', token = 'token' } = {},
 ) {
   queryClient.clear();
+  await AsyncStorage.clear();
+  store.dispatch(outboxRead([]));
   onlineManager.setOnline(true);
   serverClock.set(now);
   store.dispatch(toastHidden());

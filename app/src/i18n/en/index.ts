@@ -7,6 +7,7 @@ import { demo } from './demo';
 import { fees } from './fees';
 import { imports } from './imports';
 import { more } from './more';
+import { outbox } from './outbox';
 import { payments } from './payments';
 import { plans } from './plans';
 import { reminders } from './reminders';
@@ -22,6 +23,7 @@ export const en = {
   fees,
   imports,
   more,
+  outbox,
   payments,
   plans,
   reminders,

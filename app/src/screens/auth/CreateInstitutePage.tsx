@@ -9,8 +9,8 @@ import { TextField } from '../../components/ui/fields/TextField';
 import { Notice } from '../../components/ui/Notice';
 import { FormPage } from '../../components/ui/pages/FormPage';
 import { refreshMe, useInstituteCreation, useMe } from '../../hooks/useMe';
+import { signOutWithWarning } from '../../hooks/useOutbox';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { signOut } from '../../services/session';
 
 const SENDER_NAME_LENGTH = 40;
 const INDIA = 'Asia/Kolkata';
@@ -54,7 +54,9 @@ export function CreateInstitutePage(): ReactElement {
       title={t('auth.institute.title')}
       subtitle={t('auth.institute.subtitle')}
       submitLabel={t('auth.institute.title')}
-      actions={[{ icon: 'log-out-outline', label: t('common.signOut'), onPress: signOut }]}
+      actions={[
+        { icon: 'log-out-outline', label: t('common.signOut'), onPress: signOutWithWarning },
+      ]}
     >
       <TextField
         form={form}

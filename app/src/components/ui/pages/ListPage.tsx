@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../../hooks/useInstituteData';
 import { space } from '../../../theme';
+import { SyncNotice } from '../../outbox/SyncNotice';
 import { BlankSlate, type BlankSlateProps } from '../BlankSlate';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -71,6 +72,7 @@ export function ListPage<Item>({
         ListHeaderComponent={
           <Column style={styles.header}>
             <FreshnessNotice query={query} />
+            <SyncNotice />
             {listHeader}
           </Column>
         }

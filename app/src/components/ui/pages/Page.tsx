@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../../theme';
+import { SyncNotice } from '../../outbox/SyncNotice';
 import { Column } from '../Layout';
 import type { LoadingShape } from '../LoadingBlocks';
 import { QueryView, type QueryState } from '../QueryView';
@@ -27,6 +28,7 @@ export function Page<Data>({ query, shape, gap, children, ...frame }: Props<Data
         {frame.hero ? <PageHeader {...frame} /> : null}
         <Column gap={gap} style={styles.content}>
           <FreshnessNotice query={query} />
+          {query ? <SyncNotice /> : null}
           {typeof children === 'function'
             ? query && (
                 <QueryView query={query} shape={shape}>
