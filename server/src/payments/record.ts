@@ -2,9 +2,11 @@ import type { NewPayment } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
 import { nextSeq } from '@fees/core/ledger/entries';
 import type { PaymentRow } from '../db/schema';
-import { invalid, notFound } from '../http/errors';
+import { forbidden } from '../http/errors';
 import type { Change } from '../institutes/change';
 import { changeLedger } from '../ledger/change';
+import type { StudentLedger } from '../ledger/load';
+import { dueIn, refuseFuture } from './checks';
 
 async function takeReceiptNumber({ db, institute }: Change): Promise<string> {
   institute.lastReceipt += 1;
@@ -16,6 +18,19 @@ async function takeReceiptNumber({ db, institute }: Change): Promise<string> {
   return `${institute.receiptSeries}${institute.lastReceipt}`;
 }
 
+function waiveLateFee(change: Change, ledger: StudentLedger, dueId: string): void {
+  const due = dueIn(ledger, dueId);
+  // A payment that waited offline may find the late fee already gone.
+  if (due.lateFeeApplied === 0) return;
+  due.lateFeeWaivedOn = change.today;
+  change.log({
+    action: 'lateFee.waived',
+    detail: `Waived the late fee of ${change.money(due.lateFeeApplied)} on ${ledger.student.name}'s ${due.periodLabel} fee.`,
+    need: 'payments',
+    studentId: ledger.student.id,
+  });
+}
+
 /** The id is the client's, so sending a payment again changes nothing. */
 export async function recordPayment(
   change: Change,
@@ -24,7 +39,10 @@ export async function recordPayment(
 ): Promise<PaymentRow> {
   const repeat = await change.repeatOf('payments', id);
   if (repeat) return repeat;
-  if (input.paidOn > change.today) throw invalid('paidOn', 'The date cannot be in the future.');
+  const { waiveLateFees = [] } = input;
+  if (waiveLateFees.length > 0 && !change.can('owner'))
+    throw forbidden('Only the owner can waive a late fee.');
+  refuseFuture(change, 'paidOn', input.paidOn);
   const payment: PaymentRow = {
     id,
     instituteId: change.institute.id,
@@ -42,8 +60,7 @@ export async function recordPayment(
     createdAt: change.now,
   };
   await changeLedger(change, input.studentId, (ledger) => {
-    if (payment.dueId !== null && !ledger.dues.some((due) => due.id === payment.dueId))
-      throw notFound('due');
+    if (payment.dueId !== null) dueIn(ledger, payment.dueId);
     payment.seq = nextSeq(ledger);
     ledger.payments.push(payment);
     const detail = `Recorded ${change.money(payment.amount)} from ${ledger.student.name}, paid on ${formatDay(payment.paidOn)} (receipt ${payment.receiptNumber}).`;
@@ -53,6 +70,7 @@ export async function recordPayment(
       need: 'payments',
       studentId: payment.studentId,
     });
+    for (const dueId of waiveLateFees) waiveLateFee(change, ledger, dueId);
   });
   return payment;
 }
