@@ -81,3 +81,6 @@ export const formatShortMonth = (month: Month): string =>
 export const formatShortDay = (day: Day): string => `${dayNumber(day)} ${shortMonthName(day)}`;
 /** `5 Mar 2027` */
 export const formatDay = (day: Day): string => `${formatShortDay(day)} ${yearOf(day)}`;
+/** `9:00 AM` */
+export const formatHour = (hour: number): string =>
+  `${hour % 12 || 12}:00 ${hour < 12 ? 'AM' : 'PM'}`;

@@ -1,3 +1,5 @@
+import { accountRoutes } from './account/routes';
+import { activityRoutes } from './activity/routes';
 import { authRoutes } from './auth/routes';
 import { feeRoutes } from './fees/routes';
 import type { Route } from './http/route';
@@ -5,11 +7,15 @@ import { instituteRoutes } from './institutes/routes';
 import { paymentRoutes } from './payments/routes';
 import { planRoutes } from './plans/routes';
 import { studentRoutes } from './students/routes';
+import { teamRoutes } from './team/routes';
 
 export const ROUTES: Route[] = [
   // Accounts
   ...authRoutes,
   ...instituteRoutes,
+  ...accountRoutes,
+  ...teamRoutes,
+  ...activityRoutes,
   // Students and classes
   ...studentRoutes,
   // Fees

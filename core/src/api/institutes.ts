@@ -43,6 +43,18 @@ export const institute = settings.extend({
   activeStudents: z.number(),
   /** False where the operator's setting reserves the choice of tier. */
   canChooseTier: z.boolean(),
+  /** The owner's pending request to delete everything. It can be cancelled until `deletesAt`. */
+  deletion: z.object({ requestedAt: z.string(), deletesAt: z.string() }).nullable(),
   createdAt: z.string(),
 });
 export type Institute = z.output<typeof institute>;
+
+export const DAYS_TO_CANCEL_DELETION = 7;
+
+export const deletionRequest = z.object({ name: line("Type the institute's name.") });
+
+// A phone's keyboard changes capitals and apostrophes by itself.
+const plainly = (name: string): string => name.normalize().toLowerCase().replace(/[‘’]/g, "'");
+
+export const isInstituteName = (typed: string, name: string): boolean =>
+  plainly(typed) === plainly(name);

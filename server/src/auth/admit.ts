@@ -5,7 +5,7 @@ import type { InstituteRow } from '../db/schema';
 import { forbidden, notFound, unauthorised } from '../http/errors';
 import type { Actor } from '../institutes/scope';
 import type { Services } from '../services';
-import { hashSecret, sessionNow } from './sessions';
+import { hashSecret, resumeSession } from './sessions';
 
 export interface Caller {
   services: Services;
@@ -17,14 +17,9 @@ export async function admitUser(services: Services, request: FastifyRequest): Pr
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw unauthorised('Please sign in.');
   const tokenHash = hashSecret(token);
-  const session = await services.db
-    .selectFrom('sessions')
-    .select('userId')
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', sessionNow())
-    .executeTakeFirst();
-  if (!session) throw unauthorised('Your sign-in has ended. Please sign in again.');
-  return { services, userId: session.userId, tokenHash };
+  const userId = await resumeSession(services, tokenHash);
+  if (!userId) throw unauthorised('Your sign-in has ended. Please sign in again.');
+  return { services, userId, tokenHash };
 }
 
 /** Membership is read on every call, so a change or revocation holds from the next one. */

@@ -1,13 +1,10 @@
 import type { Me } from '@fees/core/api/auth';
 import type { Permission } from '@fees/core/permissions';
 import type { Db } from '../db/schema';
+import { findUser } from './users';
 
 export async function describeUser(db: Db, userId: string): Promise<Me> {
-  const { passwordHash, ...user } = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const { passwordHash, ...user } = await findUser(db, userId);
   const rows = await db
     .selectFrom('memberships')
     .innerJoin('institutes', 'institutes.id', 'memberships.instituteId')

@@ -11,7 +11,7 @@ import { publicRoute, userRoute, type Route } from '../http/route';
 import { mobileNumber, redeemCode, sendCode } from './codes';
 import { describeUser } from './me';
 import { closeSession, openSession } from './sessions';
-import { registerUser, userWithPassword, userWithPhone } from './users';
+import { isSignUpOpen, registerUser, userWithPassword, userWithPhone } from './users';
 
 export const authRoutes: Route[] = [
   publicRoute({
@@ -25,8 +25,11 @@ export const authRoutes: Route[] = [
     path: '/api/server',
     summary: 'How this server signs people in',
     answer: serverInfo,
-    handle: ({ demo, codes, config }) =>
-      Promise.resolve({ demo, codeDelivery: codes.delivery, signUpOpen: config.SIGN_UP_OPEN }),
+    handle: async (services) => ({
+      demo: services.demo,
+      codeDelivery: services.codes.delivery,
+      signUpOpen: await isSignUpOpen(services),
+    }),
   }),
   publicRoute({
     method: 'POST',

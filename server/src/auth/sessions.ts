@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, addMs, type Instant } from '@fees/core/calendar';
 import { systemClock } from '../clock';
 import type { Db } from '../db/schema';
+import type { Services } from '../services';
 
 const SESSION_MS = 180 * DAY_MS;
 
@@ -18,6 +19,30 @@ export async function openSession(db: Db, userId: string): Promise<{ token: stri
     .values({ tokenHash: hashSecret(token), userId, expiresAt })
     .execute();
   return { token };
+}
+
+/** The user of a live session. Using one renews it, at most once a day. */
+export async function resumeSession(
+  { db, log }: Services,
+  tokenHash: string,
+): Promise<string | undefined> {
+  const now = sessionNow();
+  const session = await db
+    .selectFrom('sessions')
+    .select(['userId', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (session && session.expiresAt < addMs(now, SESSION_MS - DAY_MS)) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: addMs(now, SESSION_MS) })
+      .where('tokenHash', '=', tokenHash)
+      .execute()
+      // A full or read-only database must still answer reads.
+      .catch((error: unknown) => log.warn({ err: error }, 'A sign-in could not be renewed.'));
+  }
+  return session?.userId;
 }
 
 export async function closeSession(db: Db, tokenHash: string): Promise<void> {

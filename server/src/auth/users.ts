@@ -1,7 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'lodash-es';
 import { v7 as newId } from 'uuid';
-import type { UserRow } from '../db/schema';
+import { formatPhone } from '@fees/core/phone';
+import type { Db, UserRow } from '../db/schema';
 import { Refusal, forbidden, unauthorised } from '../http/errors';
 import type { Services } from '../services';
 import { giveBack, spend } from './throttle';
@@ -11,14 +12,32 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 // Checked when an address is unknown, so that the answer takes as long either way.
 const decoyHash = once(() => hashPassword(newId()));
 
+export const isPassword = async (passwordHash: string | null, typed: string): Promise<boolean> =>
+  verify(passwordHash ?? (await decoyHash()), typed);
+
+export const findUser = (db: Db, id: string): Promise<UserRow> =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+
+/** Someone who signed in by phone may have given no name. */
+export const displayName = ({
+  name,
+  phone,
+  email,
+}: Pick<UserRow, 'name' | 'phone' | 'email'>): string =>
+  name || (phone ? formatPhone(phone) : (email ?? ''));
+
+/** Closed sign-up still lets the first owner of an empty server in. */
+export async function isSignUpOpen({ db, config }: Services): Promise<boolean> {
+  if (config.SIGN_UP_OPEN) return true;
+  return !(await db.selectFrom('institutes').select('id').limit(1).executeTakeFirst());
+}
+
 type NewUser = Pick<UserRow, 'name' | 'phone' | 'email' | 'passwordHash'>;
 
 /** With sign-up closed, only someone whom an owner invited gets an account. */
-async function addUser(
-  { db, clock, config }: Services,
-  user: NewUser,
-): Promise<string | undefined> {
-  if (!config.SIGN_UP_OPEN) {
+async function addUser(services: Services, user: NewUser): Promise<string | undefined> {
+  const { db, clock } = services;
+  if (!(await isSignUpOpen(services))) {
     const invite = await db
       .selectFrom('memberships')
       .select('id')
@@ -83,7 +102,7 @@ export async function userWithPassword(
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  const matches = await verify(user?.passwordHash ?? (await decoyHash()), password);
+  const matches = await isPassword(user?.passwordHash ?? null, password);
   if (!user || !matches) throw unauthorised('That email or password is wrong.');
   await giveBack(services, limits);
   return user.id;

@@ -1,5 +1,6 @@
-import { institute, instituteEdit, newInstitute } from '@fees/core/api/institutes';
+import { deletionRequest, institute, instituteEdit, newInstitute } from '@fees/core/api/institutes';
 import { changeRoute, readRoute, userRoute, type Route } from '../http/route';
+import { cancelDeletion, requestDeletion } from './deletion';
 import { createInstitute, describeInstitute, editInstitute } from './service';
 
 export const instituteRoutes: Route[] = [
@@ -28,5 +29,28 @@ export const instituteRoutes: Route[] = [
     body: instituteEdit,
     answer: institute,
     handle: (change, { body }) => editInstitute(change, body),
+  }),
+  changeRoute({
+    method: 'POST',
+    path: '/deletion',
+    summary: 'Ask for all data to be deleted, confirming with the name. Reminders stop at once',
+    need: 'owner',
+    body: deletionRequest,
+    answer: institute,
+    handle: async (change, { body }) => {
+      await requestDeletion(change, body.name);
+      return describeInstitute(change);
+    },
+  }),
+  changeRoute({
+    method: 'DELETE',
+    path: '/deletion',
+    summary: 'Cancel the request, within 7 days',
+    need: 'owner',
+    answer: institute,
+    handle: async (change) => {
+      await cancelDeletion(change);
+      return describeInstitute(change);
+    },
   }),
 ];

@@ -1,8 +1,10 @@
 import { v7 as newId } from 'uuid';
 import type { Institute, InstituteEdit, NewInstitute } from '@fees/core/api/institutes';
+import { formatHour } from '@fees/core/calendar';
 import { PERMISSIONS } from '@fees/core/permissions';
 import { STUDENT_LIMITS } from '@fees/core/tiers';
 import { isTimeZone } from '@fees/core/zone';
+import { findUser } from '../auth/users';
 import { insertRows } from '../db/rows';
 import { toFlag, type InstituteRow } from '../db/schema';
 import { conflict, forbidden, invalid } from '../http/errors';
@@ -12,11 +14,14 @@ import { nextMidnight } from '../ledger/nightly';
 import type { Services } from '../services';
 import { countActiveStudents } from '../students/limit';
 import { Change } from './change';
+import { deletionTime } from './deletion';
 import { Scope } from './scope';
 
 export async function describeInstitute(scope: Scope): Promise<Institute> {
+  const requestedAt = scope.institute.deletionRequestedAt;
   return {
     ...scope.institute,
+    deletion: requestedAt === null ? null : { requestedAt, deletesAt: deletionTime(requestedAt) },
     studentLimit: STUDENT_LIMITS[scope.institute.planTier],
     activeStudents: await countActiveStudents(scope),
     canChooseTier: scope.services.config.OWNERS_CHOOSE_TIER,
@@ -71,7 +76,7 @@ export function createInstitute(
       nextNightAt: nextMidnight(now, input.timeZone),
       createdAt: now,
     };
-    if (!services.config.SIGN_UP_OPEN && owned.length === 0) {
+    if (!services.config.SIGN_UP_OPEN && other && owned.length === 0) {
       throw forbidden('New institutes cannot be created on this server.');
     }
     const added = await db
@@ -89,11 +94,7 @@ export function createInstitute(
       if (earlier.ownerId !== userId) throw conflict('id_taken', 'This id is already in use.');
       return describeInstitute(new Scope(services, db, earlier, actor));
     }
-    const user = await db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
+    const user = await findUser(db, userId);
     await insertRows(db, 'memberships', [
       {
         id: newId(),
@@ -119,11 +120,17 @@ const SETTING_NAMES: Record<keyof InstituteEdit, string> = {
   currency: 'currency',
   senderName: 'sender name',
   timeZone: 'time zone',
-  reminderHour: 'reminder hour',
+  reminderHour: 'reminder send time',
   reminderChannel: 'reminder channel',
   planTier: 'plan',
   upiId: 'UPI id',
 };
+
+function settingInWords(institute: InstituteRow, key: keyof InstituteEdit): string {
+  if (key === 'reminderHour') return formatHour(institute.reminderHour);
+  if (key === 'reminderChannel') return institute.reminderChannel === 'sms' ? 'SMS' : 'WhatsApp';
+  return institute[key] || 'none';
+}
 
 export async function editInstitute(change: Change, edit: InstituteEdit): Promise<Institute> {
   const { institute } = change;
@@ -146,7 +153,7 @@ export async function editInstitute(change: Change, edit: InstituteEdit): Promis
   await change.db.updateTable('institutes').set(update).where('id', '=', institute.id).execute();
   Object.assign(institute, update);
   const parts = changed.map(
-    (key) => `the ${SETTING_NAMES[key]} to ${edit[key] === '' ? 'none' : edit[key]}`,
+    (key) => `the ${SETTING_NAMES[key]} to ${settingInWords(institute, key)}`,
   );
   change.log({
     action: 'institute.updated',

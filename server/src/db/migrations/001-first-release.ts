@@ -32,6 +32,7 @@ create table signInCodes (
 );
 
 create table throttles (key text not null primary key, count integer not null, resetAt text not null);
+create index throttles_by_reset on throttles (resetAt);
 
 create table feedback (
   ${ID},
@@ -63,6 +64,7 @@ create table institutes (
   createdAt text not null
 );
 create index institutes_by_night on institutes (nextNightAt);
+create index institutes_to_delete on institutes (deletionRequestedAt) where deletionRequestedAt is not null;
 
 create table memberships (
   ${ID},

@@ -1,0 +1,35 @@
+import { v7 as newId } from 'uuid';
+import type { Feedback, NewFeedback } from '@fees/core/api/account';
+import type { Page, PageQuery } from '@fees/core/api/common';
+import type { Caller } from '../auth/admit';
+import { spend } from '../auth/throttle';
+import { fetchPage } from '../db/paging';
+import { conflict } from '../http/errors';
+
+export function listFeedback(
+  { services, userId }: Caller,
+  query: PageQuery,
+): Promise<Page<Feedback>> {
+  const own = services.db.selectFrom('feedback').selectAll().where('userId', '=', userId);
+  return fetchPage(own, query, {
+    by: ['createdAt', 'id'],
+    direction: 'desc',
+    keyOf: ({ createdAt, id }) => [createdAt, id],
+  });
+}
+
+export async function sendFeedback(
+  { services, userId }: Caller,
+  { id = newId(), text }: NewFeedback,
+): Promise<Feedback> {
+  const { db, clock } = services;
+  await spend(services, [{ key: `feedback from ${userId}`, most: 20, minutes: 60 }]);
+  await db
+    .insertInto('feedback')
+    .values({ id, userId, text, status: 'open', answer: null, createdAt: clock.now() })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  const saved = await db.selectFrom('feedback').selectAll().where('id', '=', id).executeTakeFirst();
+  if (saved?.userId !== userId) throw conflict('id_taken', 'This id is already in use.');
+  return saved;
+}
