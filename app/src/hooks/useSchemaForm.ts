@@ -34,7 +34,10 @@ export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Va
 interface Options<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
-  /** `clientId` stays the same until a save succeeds, so a retry cannot make a second record. */
+  /**
+   * `clientId` stays the same until a save succeeds, so a retry cannot make a second record.
+   * Return false if the user backed out, and the form still counts as unsaved.
+   */
   onSubmit: (values: NoInfer<Output>, clientId: string) => unknown;
 }
 
@@ -98,7 +101,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     const typed = JSON.stringify(values);
     const id = clientIdFor(typed);
     // The resolver has already turned the typed values into the schema's output.
-    await onSubmit(values as unknown as Output, id);
+    if ((await onSubmit(values as unknown as Output, id)) === false) return;
     attempt.current = { id, saved: { values: typed, at: Date.now() } };
     form.reset(form.getValues());
   }
