@@ -24,11 +24,20 @@ function dropOutdatedGrants(before: Me | undefined, after: Me): void {
   }
 }
 
+function tellOfLostAccess(before: Me | undefined, after: Me): void {
+  const lost = before?.memberships.find(
+    ({ id }) => !after.memberships.some((kept) => kept.id === id),
+  );
+  if (lost) showToast(i18n.t('account.invites.lost', { name: lost.institute.name }), 'info');
+}
+
 async function loadMe(): Promise<Me> {
   const { token } = store.getState().session;
   try {
     const me = await fetchMe();
-    dropOutdatedGrants(queryClient.getQueryData(ME_KEY), me);
+    const before = queryClient.getQueryData<Me>(ME_KEY);
+    dropOutdatedGrants(before, me);
+    tellOfLostAccess(before, me);
     return me;
   } catch (error) {
     if (

@@ -13,14 +13,14 @@ export const describeAccess = (permissions: readonly Permission[]): string =>
 
 const nameOf = ({ name, inviteContact }: Teammate): string => name || formatPhone(inviteContact);
 
-/** The owner first, then those at work, those invited, and those who were revoked. */
+/** Staff at work, then those invited, and those who were revoked. */
 export async function listTeam(scope: Scope): Promise<Teammate[]> {
   const rows = await scope
     .from('memberships')
     .leftJoin('users', 'users.id', 'memberships.userId')
     .selectAll('memberships')
     .select('users.name')
-    .orderBy('memberships.role')
+    .where('role', '=', 'staff')
     .orderBy('memberships.createdAt')
     .orderBy('memberships.id')
     .execute();

@@ -11,7 +11,7 @@ export const teamRoutes: Route[] = [
   readRoute({
     method: 'GET',
     path: '/team',
-    summary: 'The owner, the staff and the open invites',
+    summary: 'The staff and the open invites',
     need: 'owner',
     query: pageQuery,
     answer: pageOf(teammate),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { usePasswordSignIn, useRegistration } from '../../hooks/useSignIn';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { SubmitButton } from '../ui/fields/SubmitButton';
 import { EmailField, TextField } from '../ui/fields/TextField';
@@ -11,7 +12,7 @@ import { EmailField, TextField } from '../ui/fields/TextField';
 // One form serves both, so what was typed stays when a newcomer finds the right one.
 const returning = passwordSignIn.extend({ name: z.string() });
 
-export function EmailSignIn({ canRegister }: { canRegister: boolean }): ReactElement {
+export function EmailSignIn({ signUpOpen }: { signUpOpen: boolean }): ReactElement {
   const { t } = useTranslation();
   const signIn = usePasswordSignIn();
   const createAccount = useRegistration();
@@ -22,6 +23,9 @@ export function EmailSignIn({ canRegister }: { canRegister: boolean }): ReactEle
     onSubmit: ({ name, ...credentials }) =>
       isNew ? createAccount({ name, ...credentials }) : signIn(credentials),
   });
+
+  // Invited staff can register even where sign-up is closed.
+  const toRegister = t(signUpOpen ? 'auth.toRegister' : 'auth.toRegisterInvited');
 
   function switchForm(): void {
     form.clearProblems();
@@ -60,13 +64,16 @@ export function EmailSignIn({ canRegister }: { canRegister: boolean }): ReactEle
         onSubmitEditing={form.submit}
       />
       <SubmitButton form={form} submitLabel={t(isNew ? 'auth.register' : 'auth.signIn')} />
-      {canRegister ? (
-        <Button
-          small
-          variant="text"
-          label={t(isNew ? 'auth.toSignIn' : 'auth.toRegister')}
-          onPress={switchForm}
-        />
+      <Button
+        small
+        variant="text"
+        label={isNew ? t('auth.toSignIn') : toRegister}
+        onPress={switchForm}
+      />
+      {!isNew && form.problem ? (
+        <AppText variant="hint" align="center">
+          {t('auth.forgot')}
+        </AppText>
       ) : null}
     </>
   );

@@ -28,6 +28,7 @@ export const account = {
     status: { active: 'Active', invited: 'Invited', revoked: 'Revoked' },
     emptyTitle: 'No staff yet',
     empty: 'Invite a teacher or an assistant, and choose what they may see.',
+    inviteAgain: 'Tap to invite again',
     createInvite: 'Create invite',
     readyTitle: 'Invite ready',
     readyPhone:
@@ -54,7 +55,7 @@ export const account = {
   invites: {
     title: 'Accept invite',
     subtitle: 'You are invited to join as staff',
-    granted: 'You will be able to',
+    granted: 'What you may do',
     view: 'See students and batches',
     codeHint: 'The 8 digits that the owner shared with you.',
     accept: 'Accept',
@@ -81,7 +82,7 @@ export const account = {
     askOperator: 'Ask for another plan',
     lowerQuestion: 'Move to the {{tier}} plan?',
     lowerMessage:
-      'You have {{count}} active students, and it allows {{limit}}. Their fees and reminders carry on, but you cannot add more.',
+      '{{allowance}}, and you have {{count}}. Their fees and reminders carry on, but you cannot add more.',
     institute: 'Institute',
     reminders: 'Reminders',
     channel: 'Channel',
@@ -99,7 +100,6 @@ export const account = {
     terms:
       'Reminders stop now. You can cancel for {{days}} days. Export from Reports whatever you want to keep.',
     typeName: 'Type the institute’s name',
-    mismatch: 'Type {{name}} to confirm.',
     pendingTitle: 'Deletion pending',
     pending:
       'All of this institute’s data will be deleted on {{when}}. Until then no reminders go out, and you can cancel.',
@@ -107,16 +107,13 @@ export const account = {
     cancelled: 'Deletion cancelled. Your data stays.',
   },
   profile: {
-    you: 'You',
-    name: 'Name',
-    noName: 'Add your name',
+    nameHint: 'Shown to your team, beside what you record.',
     changePassword: 'Change password',
     addPassword: 'Add email and password',
     addPasswordHint: 'A second way to sign in',
     currentPassword: 'Current password',
     newPassword: 'New password',
     passwordSaved: 'Password saved. Other devices are signed out.',
-    session: 'Sign-in',
     switch: 'Switch institute',
     delete: 'Delete my account',
     deleteQuestion: 'Delete your account?',

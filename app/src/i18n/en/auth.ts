@@ -25,6 +25,8 @@ export const auth = {
   signIn: 'Sign in',
   register: 'Create account',
   toRegister: 'New here? Create an account',
+  toRegisterInvited: 'Invited? Create an account',
+  forgot: 'Forgot your password? Whoever runs your server can reset it.',
   toSignIn: 'Have an account? Sign in',
   openSample: 'Open the sample institute',
   expired: 'Your sign-in has ended. Sign in again.',

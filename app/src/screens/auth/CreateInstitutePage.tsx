@@ -1,24 +1,20 @@
 import { newInstitute } from '@fees/core/api/institutes';
-import { CURRENCIES, currencySymbol } from '@fees/core/money';
 import { formatPhone } from '@fees/core/phone';
-import { isTimeZone, timeZoneNames } from '@fees/core/zone';
-import { useMemo, useState, type ReactElement } from 'react';
+import { isTimeZone } from '@fees/core/zone';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CURRENCY_OPTIONS, zoneOptions } from '../../components/settings/choices';
 import { SelectField } from '../../components/ui/fields/PickerFields';
 import { TextField } from '../../components/ui/fields/TextField';
 import { Notice } from '../../components/ui/Notice';
 import { FormPage } from '../../components/ui/pages/FormPage';
+import { useAccountDeletion } from '../../hooks/useAccount';
 import { refreshMe, useInstituteCreation, useMe } from '../../hooks/useMe';
 import { signOutWithWarning } from '../../hooks/useOutbox';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const SENDER_NAME_LENGTH = 40;
 const INDIA = 'Asia/Kolkata';
-
-const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
-  value,
-  label: currencySymbol(value) === value ? value : `${value} (${currencySymbol(value)})`,
-}));
 
 function deviceZone(): string {
   const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -31,10 +27,7 @@ export function CreateInstitutePage(): ReactElement {
   const { user } = useMe();
   const create = useInstituteCreation();
   const [senderTyped, setSenderTyped] = useState(false);
-  const zones = useMemo(
-    () => timeZoneNames().map((value) => ({ value, label: value.replaceAll('_', ' ') })),
-    [],
-  );
+  const deleteAccount = useAccountDeletion();
   const form = useSchemaForm({
     schema: newInstitute,
     defaultValues: { name: '', senderName: '', currency: 'INR', timeZone: deviceZone() },
@@ -54,8 +47,14 @@ export function CreateInstitutePage(): ReactElement {
       title={t('auth.institute.title')}
       subtitle={t('auth.institute.subtitle')}
       submitLabel={t('auth.institute.title')}
-      actions={[
+      menu={[
         { icon: 'log-out-outline', label: t('common.signOut'), onPress: signOutWithWarning },
+        {
+          icon: 'trash-outline',
+          tone: 'danger',
+          label: t('account.profile.delete'),
+          onPress: deleteAccount,
+        },
       ]}
     >
       <TextField
@@ -89,7 +88,7 @@ export function CreateInstitutePage(): ReactElement {
         label={t('auth.institute.timeZone')}
         hint={t('auth.institute.timeZoneHint')}
         icon="globe-outline"
-        options={zones}
+        options={zoneOptions()}
       />
       <Notice
         tone="neutral"

@@ -73,7 +73,7 @@ export function SignInPage(): ReactElement {
               {method === 'phone' ? (
                 <PhoneSignIn delivery={server.codeDelivery} />
               ) : (
-                <EmailSignIn canRegister={server.signUpOpen} />
+                <EmailSignIn signUpOpen={server.signUpOpen} />
               )}
             </Card>
           </>

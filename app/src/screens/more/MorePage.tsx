@@ -1,6 +1,8 @@
 import type { Need } from '@fees/core/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoiceSetting } from '../../components/settings/ChoiceSetting';
+import { DeletionNotice } from '../../components/settings/DeletionNotice';
 import type { IconName } from '../../components/ui/Icon';
 import { Page } from '../../components/ui/pages/Page';
 import { SettingsGroup, SettingsRow } from '../../components/ui/SettingsGroup';
@@ -10,6 +12,7 @@ import { useServerInfo } from '../../hooks/useSignIn';
 import type { more } from '../../i18n/en/more';
 import { isTab, TAB_UNDER_MORE } from '../../navigation/tabs';
 import { useGo } from '../../navigation/useGo';
+import { switchInstitute } from '../../services/session';
 import type { Tone } from '../../theme';
 
 interface Entry {
@@ -58,7 +61,7 @@ export function MorePage(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const can = useCan();
-  const { invites } = useMe();
+  const { invites, memberships } = useMe();
   const { role, institute } = useMembership();
   const isDemo = useServerInfo().data?.demo === true;
 
@@ -70,6 +73,23 @@ export function MorePage(): ReactElement {
 
   return (
     <Page title={t('common.tabs.More')} subtitle={`${institute.name} · ${t(`more.${role}`)}`}>
+      <DeletionNotice />
+      {memberships.length > 1 ? (
+        <SettingsGroup>
+          <ChoiceSetting
+            title={t('account.profile.switch')}
+            icon="swap-horizontal-outline"
+            tone="primary"
+            options={memberships.map((each) => ({
+              value: each.instituteId,
+              label: each.institute.name,
+              hint: t(`more.${each.role}`),
+            }))}
+            value={institute.id}
+            onChange={switchInstitute}
+          />
+        </SettingsGroup>
+      ) : null}
       {GROUPS.filter(([, entries]) => entries.some(isOffered)).map(([group, entries]) => (
         <SettingsGroup key={group} title={t(`more.groups.${group}`)}>
           {entries.filter(isOffered).map(({ screen, icon, tone }) => (
