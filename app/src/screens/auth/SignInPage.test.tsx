@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { store } from '../../redux/store';
+import { press, type } from '../../testing/gestures';
 import { refusal, renderInApp } from '../../testing/renderScreen';
 import { SignInPage } from './SignInPage';
 
@@ -11,8 +12,6 @@ const open = (codeDelivery, routes = {}) =>
       ...routes,
     },
   });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const signedInWith = (token) => waitFor(() => expect(store.getState().session.token).toBe(token));
 
 test('signs in by phone after a wrong code', async () => {
@@ -58,4 +57,10 @@ test('opens the sample institute in the demo', async () => {
   expect(await screen.findByText(/the code is 123456/)).toBeVisible();
   await press('Open the sample institute');
   await signedInWith('sample');
+});
+
+test('invited staff can still register where sign-up is closed', async () => {
+  await open('console', { 'GET /api/server': { codeDelivery: 'console', signUpOpen: false } });
+  await press('Invited? Create an account');
+  expect(await screen.findByLabelText('Your name')).toBeVisible();
 });

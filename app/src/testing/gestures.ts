@@ -1,0 +1,8 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** A sheet is drawn after its page, so the last match is the one on top. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+
+export const type = async (label, text) =>
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
