@@ -76,8 +76,9 @@ test('a new password signs the other device out, and then signs it in', async ({
   page,
   secondDevice,
   owner,
+  demo,
 }) => {
-  await signIn(secondDevice, owner, '/more');
+  await signIn(secondDevice, await demo.post('/api/auth/password', owner.account), '/more');
   await signIn(page, owner, '/account');
   await button(page, /^Your name/).click();
   await field(page, 'Your name').fill('Meera S. Nair');

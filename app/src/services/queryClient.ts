@@ -46,6 +46,12 @@ export const KEPT_ON_DEVICE = { meta: { persist: true }, gcTime: Infinity } as c
 /** Ties the stored cache to one sign-in: a second browser tab may still write an earlier one's. */
 const ownerMark = (token: string | null): string => token?.slice(-6) ?? '';
 
+/** Emptying the cache at sign-out itself sets off a save, of all that is not yet removed. */
+function isSignedOut(): boolean {
+  const { restored, token } = store.getState().session;
+  return restored && token === null;
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
@@ -65,7 +71,9 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: (query) =>
-      query.meta?.persist === true && query.state.dataUpdatedAt > Date.now() - STORED_MS,
+      !isSignedOut() &&
+      query.meta?.persist === true &&
+      query.state.dataUpdatedAt > Date.now() - STORED_MS,
     serializeData: (data) =>
       data?.pageParams
         ? {

@@ -101,9 +101,15 @@ function InstituteSettings({ institute }: { institute: Institute }): ReactElemen
 export function SettingsPage(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
+  const settings = useSettings();
   const [deleting, setDeleting] = useState(false);
   return (
-    <Page title={t('more.Settings.title')} subtitle={t('more.Settings.hint')} query={useSettings()}>
+    <Page
+      title={t('more.Settings.title')}
+      subtitle={t('more.Settings.hint')}
+      query={settings}
+      footer={settings.data?.deletion && <DeletionNotice />}
+    >
       {(institute) => (
         <>
           <PlanUsage institute={institute} />
@@ -126,7 +132,6 @@ export function SettingsPage(): ReactElement {
               />
             )}
           </SettingsGroup>
-          <DeletionNotice />
           {deleting ? <DeletionSheet onClose={() => setDeleting(false)} /> : null}
         </>
       )}
