@@ -39,9 +39,9 @@ async function setUpSqlite() {
 function buildServer() {
   const inputs = [LOCK, 'core/src', 'server/src', 'scripts/build.js'];
   return whenStale({ label: 'Building the server', inputs, output: 'dist/cli.js' }, async () => {
-    const { build } = await import('esbuild');
+    const esbuild = await import('esbuild');
     const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
-    await build({
+    await esbuild.build({
       absWorkingDir: ROOT,
       entryPoints: ['server/src/cli.ts'],
       outfile: 'dist/cli.js',
@@ -60,6 +60,7 @@ function buildServer() {
         ].join('\n'),
       },
     });
+    await esbuild.stop();
     await cp(join(ROOT, 'node_modules/@fastify/swagger-ui/static'), join(ROOT, 'dist/static'), {
       recursive: true,
       filter: (path) => !path.endsWith('.map'),
