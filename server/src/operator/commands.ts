@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import { listInstitutes, resetPassword, setApproval, setTier } from './accounts';
 import { backUp } from './backups';
 import { requireSqliteFile } from './database';
+import { answerFeedback, listFeedback } from './feedback';
 import { moveToPostgres } from './move';
 import { afterRestore, restore } from './restore';
 import { verifyLedgers } from './verify';
@@ -128,6 +129,21 @@ export const COMMANDS = new Map<string, Command>(
       summary: 'Print a new password for a user, and sign them out everywhere.',
       takes: ['email'],
       run: onDatabase(async ({ db }, { print }, email) => print(await resetPassword(db, email))),
+    },
+    feedback: {
+      summary: 'List the open Help & feedback messages.',
+      flag: 'all',
+      run: onDatabase(async ({ db }, { print, flag: all }) =>
+        (await listFeedback(db, all)).forEach(print),
+      ),
+    },
+    answer: {
+      summary: 'Answer one. Its writer reads the answer in the app.',
+      takes: ['message', 'text'],
+      run: onDatabase(async ({ db }, { print }, id, text) => {
+        await answerFeedback(db, id, text);
+        print('Answered.');
+      }),
     },
   } satisfies Record<string, Command>),
 );
