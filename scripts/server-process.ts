@@ -8,6 +8,11 @@ import { ROOT } from './shell.js';
 /** The built product, which `npm start` and the test commands keep up to date. */
 export const BUILT_CLI = [process.execPath, join(ROOT, 'dist/cli.js')];
 
+/** The product, unable to grow a file past so many 512-byte blocks: a full disk without a mount. */
+export function withFileSizeLimit(blocks: number): string[] {
+  return ['sh', '-c', `ulimit -f ${blocks}; exec "$@"`, 'sh', ...BUILT_CLI];
+}
+
 export interface ServerProcess {
   url: string;
   child: ChildProcess;
