@@ -20,6 +20,8 @@ export interface ReadOptions {
   persist?: boolean;
   /** Shows the last answer while a changed key, such as a search, loads. */
   keepPrevious?: boolean;
+  /** For a large answer: how long moving between screens leaves it alone. A change still refreshes it. */
+  staleMs?: number;
 }
 
 export type PagedQuery<Answer> = UseInfiniteQueryResult<InfiniteData<Answer>>;
@@ -29,7 +31,10 @@ interface Scope {
   options: { queryKey: QueryKey; enabled: boolean; placeholderData?: typeof keepPreviousData };
 }
 
-function useScope(key: QueryKey, { enabled = true, persist, keepPrevious }: ReadOptions): Scope {
+function useScope(
+  key: QueryKey,
+  { enabled = true, persist, keepPrevious, staleMs }: ReadOptions,
+): Scope {
   const { instituteId } = useMembership();
   return {
     api: instituteApi(instituteId),
@@ -37,6 +42,7 @@ function useScope(key: QueryKey, { enabled = true, persist, keepPrevious }: Read
       queryKey: [...instituteKey(instituteId), ...key],
       enabled,
       ...(keepPrevious && { placeholderData: keepPreviousData }),
+      ...(staleMs && { staleTime: staleMs }),
       ...(persist && KEPT_ON_DEVICE),
     },
   };

@@ -5,6 +5,7 @@ import type { Ledger, PaymentMethod } from '@fees/core/ledger/types';
 import { sumOf, type Money } from '@fees/core/money';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { usePayerDirectory } from './usePayerDirectory';
 import { usePayerLedger, useWaitingPayments, type WaitingPayment } from './usePayments';
 import { useToday } from './useToday';
 
@@ -17,7 +18,7 @@ export interface Payer {
   /** Owed now, less the payments that wait to sync. */
   balance: Money;
   method: PaymentMethod;
-  /** Missing when only the student list is on the device. */
+  /** Missing when only the payer directory is on the device. */
   ledger?: Ledger;
   earlierPayments: (PayerLedger['payments'][number] | WaitingPayment)[];
   waitingAmount: Money;
@@ -27,6 +28,7 @@ export interface Payer {
 export function usePayer(studentId: string): { payer?: Payer; query: UseQueryResult<PayerLedger> } {
   const today = useToday();
   const query = usePayerLedger(studentId);
+  const listed = usePayerDirectory().data?.pages[0]?.items.find(({ id }) => id === studentId);
   const stored = query.data;
   const waiting = useWaitingPayments().filter((payment) => payment.studentId === studentId);
 
@@ -37,14 +39,16 @@ export function usePayer(studentId: string): { payer?: Payer; query: UseQueryRes
     return () => clearTimeout(timer);
   }, []);
 
-  const name = stored?.studentName;
+  const name = stored?.studentName ?? listed?.name;
   if (!hasWaited || name === undefined) return { query };
   const ledger = stored && withDrafts(stored, waiting, today);
   const waitingAmount = sumOf(waiting, ({ amount }) => amount);
   const payer: Payer = {
     id: studentId,
     name,
-    balance: ledger ? standingOf(ledger.dues, today).balance : 0,
+    balance: ledger
+      ? standingOf(ledger.dues, today).balance
+      : Math.max(0, (listed?.balance ?? 0) - waitingAmount),
     method: waiting.at(-1)?.method ?? stored?.lastMethod ?? 'cash',
     ledger,
     earlierPayments: [...waiting, ...(stored?.payments ?? [])],

@@ -11,6 +11,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { refreshInstitute } from '../hooks/useInstituteData';
 import { useMe } from '../hooks/useMe';
 import { useCan, useMembership } from '../hooks/useMembership';
+import { usePayerDirectory } from '../hooks/usePayerDirectory';
 import { useToday } from '../hooks/useToday';
 import { CreateInstitutePage } from '../screens/auth/CreateInstitutePage';
 import { refreshStale } from '../services/queryClient';
@@ -76,6 +77,7 @@ function useRefreshWhenDayTurns(): void {
 export function InstituteStack(): ReactElement {
   const can = useCan();
   useRefreshWhenDayTurns();
+  usePayerDirectory();
   return (
     <NavigationContainer theme={THEME} linking={LINKING} onStateChange={refreshStale}>
       <Stack.Navigator screenOptions={NO_HEADER}>

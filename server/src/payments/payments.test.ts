@@ -140,6 +140,18 @@ describe('recording', () => {
   });
 });
 
+it('lists every payer with what is owed now, archived students last', async () => {
+  const { owner, student } = await enrolled('2027-03-08 10:00');
+  const other = await owner.addStudent({ name: 'Zoya Khan', feePlanId: student.feePlanId });
+  await owner.pay(other, 500);
+  await owner.post(`/students/${student.id}/archive`);
+  await (await server.owner()).addStudent();
+  expect((await owner.get('/payer-directory')).items).toMatchObject([
+    { name: 'Zoya Khan', balance: rupees(1000), overdue: 0 },
+    { name: 'Asha Rao', balance: rupees(1600), overdue: rupees(1600), status: 'archived' },
+  ]);
+});
+
 describe('correcting', () => {
   it('lets the last write per field win, whatever order edits arrive in', async () => {
     const { owner, student, owed } = await enrolled();

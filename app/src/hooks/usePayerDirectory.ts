@@ -1,0 +1,46 @@
+import type { Page } from '@fees/core/api/common';
+import type { DirectoryEntry } from '@fees/core/api/payments';
+import { MINUTE_MS } from '@fees/core/calendar';
+import { asciiDigits } from '@fees/core/money';
+import { useMemo } from 'react';
+import { getPayerDirectory } from '../services/payments';
+import { usePagedQuery, type PagedQuery } from './useInstituteData';
+import { useCan } from './useMembership';
+
+type Directory = PagedQuery<Page<DirectoryEntry>>;
+
+/** Mounted with the app, so that any student can pay offline without having been opened. */
+export function usePayerDirectory(): Directory {
+  const enabled = useCan()('payments');
+  return usePagedQuery(['payerDirectory'], getPayerDirectory, {
+    enabled,
+    persist: true,
+    staleMs: 5 * MINUTE_MS,
+  });
+}
+
+function matches({ name, payerName, payerPhone }: DirectoryEntry, search: string): boolean {
+  const typed = asciiDigits(search).toLowerCase();
+  const digits = typed.replace(/[\s()+-]/g, '').replace(/^0+/, '');
+  if (/^\d+$/.test(digits) && payerPhone.includes(digits)) return true;
+  const names = `${name} ${payerName}`.toLowerCase();
+  return typed.split(/\s+/).every((word) => names.includes(word));
+}
+
+/** Searches on the device, so it works the same offline. */
+export function usePayerSearch(search: string): Directory {
+  const directory = usePayerDirectory();
+  const { data } = directory;
+  const found = useMemo(
+    () =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.filter((entry) => matches(entry, search)),
+        })),
+      },
+    [data, search],
+  );
+  return { ...directory, data: found } as Directory;
+}

@@ -1,0 +1,147 @@
+import { checkScreen, expect, signIn, test } from './support';
+import { amountBox, button, serverFault, words } from './support/payments';
+
+const API = '**/api/**';
+const SAVES = '**/api/**/payments/*';
+
+const paymentsOf = (owner, student) => owner.list(`/students/${student.id}/payments`);
+
+/** Cuts the app off from its API while its own files still load, as they do on a phone. */
+const cutOff = (page) => page.route(API, (route) => route.abort());
+
+async function waitForStoredStudents(page) {
+  await expect.poll(() => page.evaluate("localStorage.getItem('fees.cache')")).toContain('Sunil');
+}
+
+async function recordFor(page, name, amount) {
+  await page.goto('/pay');
+  await page.getByRole('searchbox').fill(name);
+  await button(page, new RegExp(`^${name}.*, Sunil`)).click();
+  await amountBox(page).fill(amount);
+  await button(page, /^Save payment of/).click();
+  await expect(words(page, 'Saved on this device. Waiting to sync.')).toBeVisible();
+}
+
+test('a payment made offline, for a student never opened, survives a reload', async ({
+  page,
+  owner,
+}) => {
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  await signIn(page, owner, '/pay');
+  await waitForStoredStudents(page);
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('98765 43210');
+  await button(page, /^Asha Verma, Sunil/).click();
+  await expect(amountBox(page)).toHaveValue('1500');
+  await checkScreen(page, 'record-payment-offline');
+  await amountBox(page).fill('1000');
+  await button(page, 'Save payment of ₹1,000').click();
+  await expect(words(page, 'Saved on this device. Waiting to sync.')).toBeVisible();
+
+  await cutOff(page);
+  await page.context().setOffline(false);
+  await page.goto(`/pay/${student.id}`);
+  await expect(amountBox(page)).toHaveValue('500');
+  await page.goto('/pay');
+  await expect(words(page, '1 change waiting to sync')).toBeVisible();
+  await checkScreen(page, 'pick-payer-waiting');
+  await button(page, 'Review').click();
+  await expect(words(page, 'Payment from Asha Verma')).toBeVisible();
+  expect(await paymentsOf(owner, student)).toEqual([]);
+
+  await page.unroute(API);
+  await expect(words(page, 'Everything is synced')).toBeVisible();
+  await checkScreen(page, 'outbox-empty');
+  expect(await paymentsOf(owner, student)).toMatchObject([{ amount: 100_000 }]);
+});
+
+test('a refused payment stays with its reason, and blocks no other', async ({ page, owner }) => {
+  const plan = await owner.addPlan();
+  const refused = await owner.addStudent(plan.id);
+  const other = await owner.addStudent(plan.id, { name: 'Rohan Verma' });
+  await signIn(page, owner);
+  await waitForStoredStudents(page);
+  await cutOff(page);
+  await recordFor(page, 'Asha', '700');
+  await recordFor(page, 'Rohan', '800');
+  await page.goto('/not-synced');
+  await expect(words(page, 'Waiting to sync')).toHaveCount(2);
+  await checkScreen(page, 'outbox-waiting', { allSizes: true });
+  await page.route(SAVES, (route) => {
+    const body = route.request().postDataJSON();
+    const paidOn = body.studentId === refused.id ? '2027-03-09' : body.paidOn;
+    return route.continue({ postData: { ...body, paidOn } });
+  });
+
+  await page.unroute(API);
+  await expect(words(page, 'Payment from Rohan Verma')).toBeHidden();
+  expect(await paymentsOf(owner, other)).toMatchObject([{ amount: 80_000 }]);
+  await page.reload();
+  await expect(words(page, 'The date cannot be in the future.')).toBeVisible();
+  await checkScreen(page, 'outbox-refused');
+  await button(page, 'Discard').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(words(page, 'Everything is synced')).toBeVisible();
+});
+
+test('a payment outlasts a full database and a lost answer, and counts once', async ({
+  page,
+  owner,
+}) => {
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  await signIn(page, owner);
+  await page.route(SAVES, (route) => route.fulfill(serverFault(503, 'The database is full.')));
+  await recordFor(page, 'Asha', '700');
+  await page.goto(`/students/${student.id}?tab=payments`);
+  await expect(words(page, 'The database is full.')).toBeVisible();
+  await checkScreen(page, 'payments-tab-waiting');
+
+  await page.route(SAVES, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Try again').click();
+  await expect.poll(() => paymentsOf(owner, student)).toHaveLength(1);
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.goto('/not-synced');
+  await expect(words(page, 'Everything is synced')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate('Object.keys(localStorage).join()'))
+    .not.toContain('outbox');
+  expect(await paymentsOf(owner, student)).toMatchObject([{ amount: 70_000 }]);
+});
+
+test('what waits outlasts a sign-out and a lapsed sign-in, unseen by another account', async ({
+  page,
+  owner,
+  demo,
+}) => {
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  const { email, password } = owner.account;
+  async function comeBackAs(token) {
+    await page.evaluate(`localStorage.setItem('fees.token', '${token}')`);
+    await page.goto('/not-synced');
+  }
+  const newToken = async () => (await demo.post('/api/auth/password', { email, password })).token;
+
+  await signIn(page, { token: await newToken() });
+  await page.route(SAVES, (route) => route.fulfill(serverFault(503, 'The database is full.')));
+  await recordFor(page, 'Asha', '700');
+  await page.goto('/account');
+  await button(page, /^Sign out/).click();
+  await expect(words(page, '1 change has not synced')).toBeVisible();
+  await checkScreen(page, 'sign-out-warning');
+  await button(page, 'Sign out anyway').click();
+  await expect(page.getByRole('tab', { name: 'Email' })).toBeVisible();
+  await page.unroute(SAVES);
+
+  await comeBackAs('a-token-that-has-lapsed');
+  await expect(page.getByRole('tab', { name: 'Email' })).toBeVisible();
+  await comeBackAs((await demo.createOwner()).token);
+  await expect(words(page, 'Everything is synced')).toBeVisible();
+  expect(await paymentsOf(owner, student)).toEqual([]);
+
+  await comeBackAs(await newToken());
+  await expect(words(page, '1 change synced')).toBeVisible();
+  expect(await paymentsOf(owner, student)).toMatchObject([{ amount: 70_000 }]);
+});

@@ -1,0 +1,166 @@
+import { checkScreen, expect, signIn, test } from './support';
+import { amountBox, button, serverFault, words } from './support/payments';
+
+async function enrol(owner, fields = {}) {
+  return owner.addStudent((await owner.addPlan()).id, fields);
+}
+
+const historyOf = (owner, student) => owner.get(`/students/${student.id}/payments`);
+
+test('a full payment takes a search, the name and Save, and has a receipt', async ({
+  page,
+  owner,
+}) => {
+  const student = await enrol(owner);
+  await enrol(owner, { name: 'Venkatanarasimha Rajuvaripeta Subramaniam', payerName: 'Lakshmi' });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, owner, '/pay');
+
+  await expect(button(page, /^Venkata.*, Lakshmi/)).toBeVisible();
+  await checkScreen(page, 'pick-payer', { allSizes: true });
+  await page.getByRole('searchbox').fill('verma asha');
+  await expect(button(page, /^Venkata.*, Lakshmi/)).toBeHidden();
+  await button(page, /^Asha Verma, Sunil/).click();
+  await expect(words(page, 'Paid in full')).toBeVisible();
+  await checkScreen(page, 'record-payment', { allSizes: true });
+  await button(page, 'Save payment of ₹1,500').click();
+
+  await expect(words(page, '₹1,500 recorded for Asha Verma')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
+  await checkScreen(page, 'receipt', { allSizes: true });
+  await button(page, 'Share').click();
+  await expect(words(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toContain('March 2027: ₹1,500');
+  await button(page, 'Print or PDF').click();
+  await expect(page.frameLocator('iframe').locator('body')).toContainText('Received ₹1,500');
+  expect(await owner.list(`/students/${student.id}/dues`)).toMatchObject([{ status: 'paid' }]);
+});
+
+test('a double tap on Save records one payment, and a repeat is questioned', async ({
+  page,
+  owner,
+}) => {
+  const student = await enrol(owner);
+  await signIn(page, owner, `/pay/${student.id}`);
+  await amountBox(page).fill('0');
+  await button(page, 'Save payment').click();
+  await expect(words(page, 'The amount must be above 0.')).toBeVisible();
+  await checkScreen(page, 'record-payment-invalid');
+  await amountBox(page).fill('500');
+  await page.getByRole('radio', { name: 'UPI' }).click();
+  await button(page, 'Save payment of ₹500').dblclick();
+  await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
+  expect((await historyOf(owner, student)).items).toHaveLength(1);
+
+  await page.goto(`/pay/${student.id}`);
+  await expect(amountBox(page)).toHaveValue('1000');
+  await expect(page.getByRole('radio', { name: 'UPI' })).toBeChecked();
+  await amountBox(page).fill('500');
+  await expect(words(page, /already recorded, as receipt 1/)).toBeVisible();
+  await checkScreen(page, 'record-payment-duplicate');
+  await button(page, 'Save payment of ₹500').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  expect((await historyOf(owner, student)).items).toHaveLength(1);
+  await button(page, 'Save payment of ₹500').click();
+  await button(page, 'Save as a new payment').click();
+  await expect(page.getByRole('heading', { name: 'Receipt 2' })).toBeVisible();
+});
+
+test('the owner waives a late fee that alone would be left', async ({ page, owner, demo }) => {
+  const student = await enrol(owner);
+  await demo.moveClock('2027-03-08 10:00');
+  await signIn(page, owner, `/pay/${student.id}`);
+  await expect(amountBox(page)).toHaveValue('1600');
+  await amountBox(page).fill('1500');
+  await page.getByRole('switch', { name: /Waive the ₹100 late fee/ }).click();
+  await checkScreen(page, 'record-payment-waive');
+  await button(page, 'Save payment of ₹1,500').click();
+  await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
+  expect(await owner.get(`/students/${student.id}`)).toMatchObject({ balance: 0, credit: 0 });
+});
+
+test('a payment goes to a chosen due first', async ({ page, owner, demo }) => {
+  const student = await enrol(owner);
+  await demo.moveClock('2027-04-02 10:00');
+  await signIn(page, owner, `/pay/${student.id}`);
+  await expect(amountBox(page)).toHaveValue('3100');
+  await button(page, /^For a chosen due/).click();
+  await page.getByRole('radio', { name: /April 2027/ }).click();
+  await button(page, 'Save payment of ₹1,500').click();
+  await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
+  const [march, april] = await owner.list(`/students/${student.id}/dues`);
+  expect([march, april]).toMatchObject([{ unsettled: 160_000 }, { status: 'paid' }]);
+});
+
+test('a payment is corrected, then deleted, and stays in the history', async ({ page, owner }) => {
+  const student = await enrol(owner);
+  await owner.pay(student.id, 100_000, '2027-03-01');
+  await signIn(page, owner, `/students/${student.id}?tab=payments`);
+  await button(page, /Receipt 1/).click();
+  await button(page, 'More actions').click();
+  await button(page, 'Correct payment').click();
+  await amountBox(page).fill('1200');
+  await checkScreen(page, 'correct-payment');
+  await button(page, 'Save correction').click();
+  await expect(words(page, 'Amount: ₹1,000 → ₹1,200')).toBeVisible();
+  await button(page, 'Correct').click();
+  await expect(words(page, 'Payment corrected')).toBeVisible();
+  await expect(words(page, '₹300')).toBeVisible();
+
+  await button(page, 'More actions').click();
+  await button(page, 'Delete payment').click();
+  await button(page, 'Delete').click();
+  await expect(words(page, /This payment was deleted/)).toBeVisible();
+  await checkScreen(page, 'receipt-deleted');
+  await button(page, 'Back').click();
+  await expect(button(page, /Receipt 1.*₹1,200, Deleted/)).toBeVisible();
+  expect((await historyOf(owner, student)).total).toBe(0);
+});
+
+test('an advance is refunded, and the refund undone', async ({ page, owner }) => {
+  const student = await enrol(owner);
+  await owner.pay(student.id, 300_000, '2027-03-01', { method: 'upi', reference: '604512338871' });
+  await signIn(page, owner, `/students/${student.id}?tab=payments`);
+  await button(page, 'Refund an advance').click();
+  await amountBox(page).fill('2000');
+  await button(page, 'Save refund').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'At most ₹1,500' })).toBeVisible();
+  await checkScreen(page, 'refund-too-much');
+  await amountBox(page).fill('1000');
+  await button(page, 'Save refund').click();
+  await button(page, 'Refund').click();
+  await expect(words(page, '−₹1,000')).toBeVisible();
+  await checkScreen(page, 'payments-tab', { allSizes: true });
+  expect(await historyOf(owner, student)).toMatchObject({ refunded: 100_000, advance: 50_000 });
+
+  await button(page, 'Undo refund').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Undo refund' }).click();
+  await expect(words(page, '−₹1,000')).toBeHidden();
+  expect((await historyOf(owner, student)).refunded).toBe(0);
+});
+
+test('empty and failing payment screens say what to do', async ({ page, owner }) => {
+  await signIn(page, owner, '/pay');
+  await expect(button(page, 'Add student')).toBeVisible();
+  await checkScreen(page, 'pick-payer-empty');
+  const student = await enrol(owner);
+  await page.goto(`/students/${student.id}?tab=payments`);
+  await expect(words(page, 'No payments yet')).toBeVisible();
+  await checkScreen(page, 'payments-tab-empty');
+
+  const fail = (url) => page.route(url, (route) => route.fulfill(serverFault(500, 'It broke.')));
+  async function checkFailing(name, path) {
+    await page.goto(path);
+    await expect(words(page, 'Could not load this')).toBeVisible();
+    await checkScreen(page, `${name}-failing`);
+  }
+  await fail('**/api/**/payments');
+  await checkFailing('payments-tab', `/students/${student.id}?tab=payments`);
+  await fail('**/api/institutes/**');
+  await checkFailing('receipt', '/receipts/unknown');
+  await checkFailing('record-payment', '/pay/unknown');
+  await signIn(page, owner, '/api/server');
+  await checkFailing('pick-payer', '/pay');
+});
