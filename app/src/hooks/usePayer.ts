@@ -28,8 +28,11 @@ export interface Payer {
 export function usePayer(studentId: string): { payer?: Payer; query: UseQueryResult<PayerLedger> } {
   const today = useToday();
   const query = usePayerLedger(studentId);
-  const listed = usePayerDirectory().data?.pages[0]?.items.find(({ id }) => id === studentId);
-  const stored = query.data;
+  const directory = usePayerDirectory();
+  const listed = directory.data?.pages[0]?.items.find(({ id }) => id === studentId);
+  // Offline, a ledger left over from earlier must not outrank a newer balance.
+  const isLeftOver = query.isPaused && query.dataUpdatedAt < directory.dataUpdatedAt;
+  const stored = isLeftOver ? undefined : query.data;
   const waiting = useWaitingPayments().filter((payment) => payment.studentId === studentId);
 
   const [hasWaited, setHasWaited] = useState(false);

@@ -9,13 +9,15 @@ import { useCan } from './useMembership';
 
 type Directory = PagedQuery<Page<DirectoryEntry>>;
 
+const ON_SCREEN_STALE_MS = 10_000;
+
 /** Mounted with the app, so that any student can pay offline without having been opened. */
-export function usePayerDirectory(): Directory {
+export function usePayerDirectory(staleMs = 5 * MINUTE_MS): Directory {
   const enabled = useCan()('payments');
   return usePagedQuery(['payerDirectory'], getPayerDirectory, {
     enabled,
     persist: true,
-    staleMs: 5 * MINUTE_MS,
+    staleMs,
   });
 }
 
@@ -29,7 +31,7 @@ function matches({ name, payerName, payerPhone }: DirectoryEntry, search: string
 
 /** Searches on the device, so it works the same offline. */
 export function usePayerSearch(search: string): Directory {
-  const directory = usePayerDirectory();
+  const directory = usePayerDirectory(ON_SCREEN_STALE_MS);
   const { data } = directory;
   const found = useMemo(
     () =>

@@ -169,7 +169,11 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
       {ledger && draft ? (
         <PaymentPreviewCard preview={previewPayment(ledger, { ...draft, waiveLateFees }, today)} />
       ) : null}
-      {ledger ? null : <Notice message={t('payments.preview.unknown')} />}
+      {ledger ? null : (
+        <Notice
+          message={t(dueId ? 'payments.preview.unknownChosen' : 'payments.preview.unknown')}
+        />
+      )}
       {openDues.length > 1 || leftOn(dueId) ? (
         <ChosenDueField form={form} name="dueId" dues={openDues} onPicked={suggestFor} />
       ) : null}

@@ -17,7 +17,7 @@ export const payments = {
   },
   pick: {
     title: 'Who is paying?',
-    search: 'Search by student, payer or phone',
+    search: 'Student, payer or phone',
     nothingOwed: 'Nothing owed',
     overdue: 'Overdue',
     archived: 'Archived',
@@ -50,6 +50,7 @@ export const payments = {
     creditHint: 'Goes to the next due',
     balance: 'Owed after this',
     lateFeeLifted: 'Paid in time, so {{amount}} of late fee comes off.',
+    unknownChosen: 'It will go to the due that you chose, then to the oldest unpaid ones.',
     unknown: 'It will go to the oldest unpaid dues first. Anything over is kept as credit.',
   },
   receipt: {
