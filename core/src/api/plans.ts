@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { FREQUENCIES } from '../ledger/types';
+import { FREQUENCIES, type PlanTerms } from '../ledger/types';
 import { formatMoney, sumOf } from '../money';
-import { amount, clientId, line, positiveAmount, wholeNumber } from './common';
+import { amount, clientId, id, line, month, positiveAmount, wholeNumber } from './common';
 
 function distinctNumbers(
   item: z.ZodNumber,
@@ -13,6 +13,8 @@ function distinctNumbers(
     .overwrite((numbers) => [...new Set(numbers)])
     .max(most, tooMany);
 }
+
+export const MAX_INSTALMENTS = 12;
 
 const instalment = z.object({
   monthOffset: wholeNumber(0, 60, 'The months after the start'),
@@ -32,7 +34,10 @@ export const planFields = z.object({
     11,
     'At least one month must be billed.',
   ).optional(),
-  instalments: z.array(instalment).max(12, 'Use at most 12 instalments.').optional(),
+  instalments: z
+    .array(instalment)
+    .max(MAX_INSTALMENTS, `Use at most ${MAX_INSTALMENTS} instalments.`)
+    .optional(),
   reminderOffsets: distinctNumbers(
     wholeNumber(0, 10, 'The days before'),
     3,
@@ -91,3 +96,89 @@ export const feePlan = z.object({
   retired: z.boolean(),
 });
 export type FeePlan = z.output<typeof feePlan>;
+
+/** What staff without the payments permission see of a plan. */
+export const planOutline = feePlan.pick({
+  id: true,
+  name: true,
+  frequency: true,
+  customMonths: true,
+  dueDay: true,
+  retired: true,
+});
+export type PlanOutline = z.output<typeof planOutline>;
+
+export const listedPlan = feePlan.extend({
+  studentCount: z.number(),
+  /** After discounts: a month's share of the fees, or all of them for a one-time plan. */
+  income: z.number(),
+  /** A student is or was on it, so it cannot be deleted. */
+  used: z.boolean(),
+  /** It has dues, which locks its frequency and instalments. */
+  billed: z.boolean(),
+});
+export type ListedPlan = z.output<typeof listedPlan>;
+
+export const hasAmounts = (plan: PlanOutline): plan is ListedPlan => 'amount' in plan;
+
+export const planEdit = planFields.partial().extend({ retired: z.boolean().optional() });
+export type PlanEdit = z.output<typeof planEdit>;
+
+export const priceChange = z.object({ amount: positiveAmount, fromMonth: month });
+export type PriceChange = z.output<typeof priceChange>;
+
+export const enrolment = z
+  .object({
+    /** Everyone in this batch. A new fee counts towards it. */
+    batchId: id.nullish(),
+    studentIds: z.array(id).max(5000, 'Choose at most 5,000 students at once.').optional(),
+    /** The plan to move them off. Alone, it means everyone on it. */
+    fromPlanId: id.nullish(),
+    fromMonth: month,
+    /** Whether a moved fee takes its discount along. It does unless this is false. */
+    keepDiscounts: z.boolean().optional(),
+  })
+  .refine((who) => who.batchId || who.studentIds?.length || who.fromPlanId, {
+    path: ['studentIds'],
+    error: 'Choose a batch or some students.',
+  })
+  .refine((who) => !(who.batchId && who.studentIds?.length), {
+    path: ['studentIds'],
+    error: 'Choose a batch or some students, not both.',
+  });
+export type Enrolment = z.output<typeof enrolment>;
+
+export const planImpact = z.object({
+  students: z.number(),
+  /** Dues that are repriced, raised or withdrawn on saving, and what that adds to them in all. */
+  dues: z.number(),
+  difference: z.number(),
+  /** What each student's first due on the new terms comes to, raised yet or not, added up. */
+  nextBefore: z.number(),
+  nextAfter: z.number(),
+  /** Students for whom it begins later, because the chosen month is already billed. */
+  startLater: z.number(),
+  /** Students left as they are: on this plan already, or not on the plan to move from. */
+  skipped: z.number(),
+  /** Students who get this fee on top of another. */
+  alongside: z.number(),
+  discountsKept: z.number(),
+  discountsDropped: z.number(),
+});
+export type PlanImpact = z.output<typeof planImpact>;
+
+/** The terms that a filled-in form stands for, with its defaults. */
+export function termsOf(plan: NewFeePlan): Omit<PlanTerms, 'id' | 'prices'> {
+  return {
+    baseAmount: plan.amount,
+    frequency: plan.frequency,
+    customMonths: plan.frequency === 'custom' ? (plan.customMonths ?? null) : null,
+    dueDay: plan.dueDay,
+    lateFee: plan.lateFee,
+    graceDays: plan.graceDays ?? 0,
+    breakMonths: plan.breakMonths ?? [],
+    instalments: [...(plan.instalments ?? [])].sort((a, b) => a.monthOffset - b.monthOffset),
+    reminderOffsets: plan.reminderOffsets,
+    followUpOffsets: plan.followUpOffsets ?? [],
+  };
+}
