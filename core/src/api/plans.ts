@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instalmentsAt } from '../ledger/periods';
 import { FREQUENCIES, type PlanTerms } from '../ledger/types';
 import { formatMoney, sumOf } from '../money';
 import { amount, clientId, id, line, month, positiveAmount, wholeNumber } from './common';
@@ -181,4 +182,10 @@ export function termsOf(plan: NewFeePlan): Omit<PlanTerms, 'id' | 'prices'> {
     reminderOffsets: plan.reminderOffsets,
     followUpOffsets: plan.followUpOffsets ?? [],
   };
+}
+
+/** A saved plan as its form holds it, at this month's price. */
+export function fieldsOf(plan: FeePlan): NewFeePlan {
+  const instalments = plan.instalments.length > 0 ? instalmentsAt(plan, plan.amount) : [];
+  return { ...plan, id: undefined, instalments };
 }

@@ -1,4 +1,4 @@
-import type { FeePlan } from '@fees/core/api/plans';
+import { termsOf, type FeePlan, type NewFeePlan } from '@fees/core/api/plans';
 import { monthOf, type Day } from '@fees/core/calendar';
 import { priceIn } from '@fees/core/ledger/periods';
 import type { Instalment, Price } from '@fees/core/ledger/types';
@@ -23,4 +23,21 @@ export function planFromRow(row: FeePlanRow, today: Day): FeePlan {
 export async function loadPlanBook(scope: Scope): Promise<Map<string, FeePlan>> {
   const rows = await scope.from('feePlans').selectAll().execute();
   return new Map(rows.map((row) => [row.id, planFromRow(row, scope.today)]));
+}
+
+export async function findPlan(scope: Scope, planId: string): Promise<FeePlan> {
+  return planFromRow(await scope.find('feePlans', planId), scope.today);
+}
+
+export function termColumns(
+  input: NewFeePlan,
+): Omit<FeePlanRow, 'id' | 'instituteId' | 'name' | 'prices' | 'retired'> {
+  const terms = termsOf(input);
+  return {
+    ...terms,
+    breakMonths: JSON.stringify(terms.breakMonths),
+    instalments: JSON.stringify(terms.instalments),
+    reminderOffsets: JSON.stringify(terms.reminderOffsets),
+    followUpOffsets: JSON.stringify(terms.followUpOffsets),
+  };
 }

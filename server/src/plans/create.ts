@@ -3,7 +3,7 @@ import type { FeePlan, NewFeePlan } from '@fees/core/api/plans';
 import { insertRows } from '../db/rows';
 import type { FeePlanRow } from '../db/schema';
 import type { Change } from '../institutes/change';
-import { planFromRow } from './book';
+import { planFromRow, termColumns } from './book';
 
 export async function createPlan(change: Change, input: NewFeePlan): Promise<FeePlan> {
   const repeat = await change.repeatOf('feePlans', input.id);
@@ -12,19 +12,8 @@ export async function createPlan(change: Change, input: NewFeePlan): Promise<Fee
     id: input.id ?? newId(),
     instituteId: change.institute.id,
     name: input.name,
-    baseAmount: input.amount,
+    ...termColumns(input),
     prices: '[]',
-    frequency: input.frequency,
-    customMonths: input.frequency === 'custom' ? (input.customMonths ?? null) : null,
-    dueDay: input.dueDay,
-    lateFee: input.lateFee,
-    graceDays: input.graceDays ?? 0,
-    breakMonths: JSON.stringify(input.breakMonths ?? []),
-    instalments: JSON.stringify(
-      (input.instalments ?? []).toSorted((a, b) => a.monthOffset - b.monthOffset),
-    ),
-    reminderOffsets: JSON.stringify(input.reminderOffsets),
-    followUpOffsets: JSON.stringify(input.followUpOffsets ?? []),
     retired: 0,
   };
   await insertRows(change.db, 'feePlans', [row]);

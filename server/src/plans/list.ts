@@ -47,6 +47,21 @@ export async function listPlans(scope: Scope): Promise<ListedPlan[]> {
     .select((eb) => eb.fn.count('studentId').distinct().as('count'))
     .execute();
   const rates = await running
+    // A student who comes back to a plan pays the ending fee or the next one, never both.
+    .where((eb) =>
+      eb('endMonth', 'is', null).or(
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom('fees as next')
+              .select('next.id')
+              .whereRef('next.studentId', '=', 'fees.studentId')
+              .whereRef('next.feePlanId', '=', 'fees.feePlanId')
+              .whereRef('next.billFrom', '>', 'fees.endMonth'),
+          ),
+        ),
+      ),
+    )
     .select((eb) => ['discount', 'discountPercent', eb.fn.countAll().as('count')])
     .groupBy(['discount', 'discountPercent'])
     .execute();

@@ -1,6 +1,4 @@
-import type { FeePlan, newFeePlan } from '@fees/core/api/plans';
-import { instalmentsAt } from '@fees/core/ledger/periods';
-import omit from 'lodash/omit';
+import type { newFeePlan } from '@fees/core/api/plans';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -16,11 +14,3 @@ export const BLANK_PLAN: DefaultValues<PlanDraft> = {
   reminderOffsets: [3, 0],
   followUpOffsets: [3, 10],
 };
-
-/** A saved plan as the form holds it, at this month's price. */
-export function draftOf(plan: FeePlan): PlanDraft {
-  return {
-    ...omit(plan, 'id'),
-    instalments: plan.instalments.length > 0 ? instalmentsAt(plan, plan.amount) : [],
-  };
-}

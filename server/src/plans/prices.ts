@@ -1,0 +1,96 @@
+import { groupBy, isEqual, sortBy } from 'lodash-es';
+import type { FeePlan, PlanImpact, PriceChange } from '@fees/core/api/plans';
+import { formatMonth, monthOf } from '@fees/core/calendar';
+import { termsFor } from '@fees/core/ledger/periods';
+import { nextBilledMonth } from '@fees/core/ledger/planMoves';
+import { repriceDues } from '@fees/core/ledger/schedule';
+import type { Change } from '../institutes/change';
+import type { Scope } from '../institutes/scope';
+import { changeLedgers } from '../ledger/change';
+import { findPlan } from './book';
+import { checkFromMonth, duesFrom, feesOn, NO_IMPACT } from './impact';
+
+/** Prices set for later months stand. Setting the price that came before cancels a change. */
+function withPrice(plan: FeePlan, price: PriceChange): FeePlan {
+  const others = plan.prices.filter(({ fromMonth }) => fromMonth !== price.fromMonth);
+  const prices = sortBy([...others, price], 'fromMonth').filter(
+    ({ amount }, index, all) => amount !== (all[index - 1]?.amount ?? plan.baseAmount),
+  );
+  return { ...plan, prices };
+}
+
+interface Repricing {
+  before: FeePlan;
+  after: FeePlan;
+  impact: PlanImpact;
+  /** The students with a due to reprice. */
+  studentIds: string[];
+}
+
+export async function workOutPrice(
+  scope: Scope,
+  planId: string,
+  price: PriceChange,
+): Promise<Repricing> {
+  const before = await findPlan(scope, planId);
+  checkFromMonth(scope, price.fromMonth);
+  const after = withPrice(before, price);
+  const duesOf = groupBy(await duesFrom(scope, planId, price.fromMonth), 'feeId');
+  const impact = { ...NO_IMPACT };
+  const [affected, withDues] = [new Set<string>(), new Set<string>()];
+
+  for (const fee of await feesOn(scope, planId)) {
+    const month =
+      fee.status === 'active' ? nextBilledMonth(fee, before, price.fromMonth) : undefined;
+    let next: { was: number; is: number } | undefined;
+    for (const due of duesOf[fee.id] ?? []) {
+      const dueMonth = monthOf(due.dueDate);
+      const amount = due.waivedOn
+        ? due.amount
+        : Math.min(termsFor(fee, after, dueMonth).amount, due.loweredTo ?? Infinity);
+      if (dueMonth === month)
+        next = due.waivedOn ? { was: 0, is: 0 } : { was: due.amount, is: amount };
+      withDues.add(fee.studentId);
+      if (amount === due.amount) continue;
+      affected.add(fee.studentId);
+      impact.dues += 1;
+      impact.difference += amount - due.amount;
+    }
+    if (!month) continue;
+    next ??= { was: termsFor(fee, before, month).amount, is: termsFor(fee, after, month).amount };
+    if (next.is !== next.was) affected.add(fee.studentId);
+    impact.nextBefore += next.was;
+    impact.nextAfter += next.is;
+  }
+  return {
+    before,
+    after,
+    impact: { ...impact, students: affected.size },
+    studentIds: [...withDues],
+  };
+}
+
+export async function changePrice(
+  change: Change,
+  planId: string,
+  price: PriceChange,
+): Promise<FeePlan> {
+  const { before, after, studentIds } = await workOutPrice(change, planId, price);
+  if (isEqual(before.prices, after.prices)) return before;
+  await change
+    .update('feePlans')
+    .set({ prices: JSON.stringify(after.prices) })
+    .where('id', '=', planId)
+    .execute();
+  await changeLedgers(change, await change.findAll('students', studentIds), (ledger) => {
+    for (const fee of ledger.fees) {
+      if (fee.feePlanId === planId) repriceDues(ledger, fee, after, price.fromMonth, change.today);
+    }
+  });
+  change.log({
+    action: 'feePlan.repriced',
+    detail: `Set the price of ${before.name} to ${change.money(price.amount)} from ${formatMonth(price.fromMonth)}.`,
+    need: 'payments',
+  });
+  return findPlan(change, planId);
+}
