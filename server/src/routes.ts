@@ -8,6 +8,7 @@ import { paymentRoutes } from './payments/routes';
 import { planRoutes } from './plans/routes';
 import { studentRoutes } from './students/routes';
 import { teamRoutes } from './team/routes';
+import { totalsRoutes } from './totals/routes';
 
 export const ROUTES: Route[] = [
   // Accounts
@@ -24,5 +25,6 @@ export const ROUTES: Route[] = [
   // Payments
   ...paymentRoutes,
   // Totals
+  ...totalsRoutes,
   // Reminders
 ];

@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+import type { Dashboard } from '@fees/core/api/totals';
+import {
+  addMonths,
+  dayIn,
+  dayNumber,
+  earlier,
+  firstDay,
+  lastDay,
+  monthOf,
+  type Month,
+} from '@fees/core/calendar';
+import type { Scope } from '../institutes/scope';
+import { collectedByMethod, collectedIn, refundedIn } from './collected';
+import { datedIn, filteredDues, tallyDues, UNSETTLED } from './dueFilter';
+import { nearestDues } from './dueList';
+import { billedIn, IS_BILLED } from './statement';
+import { COUNT, spanOf, sum, sumWhere, type Span } from './sums';
+
+const CHART_MONTHS = 6;
+const NEAREST_DUES = 5;
+
+async function chartUpTo(scope: Scope, last: Month): Promise<Dashboard['chart']> {
+  const bars: Dashboard['chart'] = [];
+  for (let back = CHART_MONTHS - 1; back >= 0; back--) {
+    const month = addMonths(last, -back);
+    const { billed } = await billedIn(scope, spanOf(month));
+    bars.push({ month, billed, collected: (await collectedIn(scope, spanOf(month))).total });
+  }
+  return bars;
+}
+
+async function progressOf(scope: Scope, month: Month): Promise<Dashboard['progress']> {
+  // Money covers the fee first, and its late fee last.
+  const paid = sql`case when "paidAmount" < "amount" then "paidAmount" else "amount" end`;
+  const { owing, ...progress } = await scope
+    .from('dues')
+    .select([
+      sum(sql.ref('amount')).as('billed'),
+      sum(paid).as('paid'),
+      sumWhere(sql`"amount" - ${paid}`, sql`"waivedAmount" > 0`).as('waived'),
+      sql<number>`count(distinct "studentId")`.as('students'),
+      sql<number>`count(distinct "studentId") filter (where "unsettled" > 0)`.as('owing'),
+    ])
+    .where(datedIn(month))
+    .where(IS_BILLED)
+    // Leaves out withdrawn dues and free places.
+    .where(sql<boolean>`"amount" > 0`)
+    .executeTakeFirstOrThrow();
+  return { ...progress, studentsPaid: progress.students - owing };
+}
+
+function spanToCompare(scope: Scope, month: Month): Span {
+  const before = addMonths(month, -1);
+  if (month !== monthOf(scope.today)) return spanOf(before);
+  return [firstDay(before), earlier(dayIn(before, dayNumber(scope.today)), lastDay(before))];
+}
+
+async function hasAny(scope: Scope, table: 'batches' | 'feePlans' | 'students'): Promise<boolean> {
+  return (
+    (
+      await scope
+        .from(table)
+        .select(sql`1`.as('one'))
+        .limit(1)
+        .execute()
+    ).length > 0
+  );
+}
+
+export async function dashboardOf(scope: Scope, month: Month): Promise<Dashboard> {
+  const { today } = scope;
+  const collected = await collectedIn(scope, spanOf(month));
+  const pending = await tallyDues(scope, { filter: 'pending', month });
+  const next7Days = await tallyDues(scope, { filter: 'next7Days' });
+  const overdue = await filteredDues(scope, { filter: 'overdue' })
+    .select([
+      sum(UNSETTLED).as('total'),
+      COUNT.as('count'),
+      sumWhere(UNSETTLED, datedIn(monthOf(today))).as('thisMonth'),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    month,
+    today,
+    collected: collected.total,
+    pending: pending.total,
+    overdue: overdue.total,
+    next7Days: next7Days.total,
+    refunded: await refundedIn(scope, spanOf(month)),
+    stillToCollect: pending.total + overdue.total,
+    counts: {
+      collected: collected.count,
+      pending: pending.count,
+      overdue: overdue.count,
+      next7Days: next7Days.count,
+    },
+    collectedBefore: (await collectedIn(scope, spanToCompare(scope, month))).total,
+    overdueThisMonth: overdue.thisMonth,
+    progress: await progressOf(scope, month),
+    chart: await chartUpTo(scope, month),
+    nearest: await nearestDues(scope, NEAREST_DUES),
+    takingsToday: await collectedByMethod(scope, [today, today]),
+    refundedToday: await refundedIn(scope, [today, today]),
+    setup: {
+      hasBatch: await hasAny(scope, 'batches'),
+      hasPlan: await hasAny(scope, 'feePlans'),
+      hasStudent: await hasAny(scope, 'students'),
+    },
+  };
+}
