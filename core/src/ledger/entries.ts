@@ -69,7 +69,7 @@ export function addFee(ledger: Ledger, choices: FeeChoices, today: Day): Fee {
     startDate: choices.startDate,
     endMonth: choices.endMonth ?? null,
     discount: choices.discount ?? 0,
-    discountPercent: choices.discountPercent ?? null,
+    discountPercent: choices.discountPercent || null,
     discountReason: choices.discountReason ?? '',
     firstPeriod: choices.firstPeriod ?? 'full',
     billFrom: choices.billFrom ?? monthOf(today),

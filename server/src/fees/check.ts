@@ -1,6 +1,7 @@
 import { MAX_BACK_BILLED_MONTHS, type FeeFields } from '@fees/core/api/fees';
 import type { FeePlan } from '@fees/core/api/plans';
 import { addMonths, formatMonth, later, monthOf, type Day } from '@fees/core/calendar';
+import type { StudentRow } from '../db/schema';
 import { conflict, invalid, notFound } from '../http/errors';
 
 /** Refuses a new fee that could not be billed as asked. */
@@ -19,7 +20,19 @@ export function checkNewFee(fee: FeeFields, plans: ReadonlyMap<string, FeePlan>,
   if (fee.endMonth && fee.endMonth < monthOf(fee.startDate)) {
     throw invalid('endMonth', 'The last month is before the start date.');
   }
-  if (fee.discount && fee.discountPercent) {
+  checkDiscount(fee);
+}
+
+export function checkDiscount({
+  discount,
+  discountPercent,
+}: Pick<FeeFields, 'discount' | 'discountPercent'>): void {
+  if (discount && discountPercent) {
     throw invalid('discount', 'Give the discount as an amount or as a percentage, not both.');
   }
+}
+
+export function checkActive({ name, status }: StudentRow): void {
+  if (status === 'archived')
+    throw conflict('student_archived', `${name} is archived. Restore the student first.`);
 }
