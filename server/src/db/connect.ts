@@ -1,5 +1,12 @@
 import Database from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteDatabase,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
@@ -51,5 +58,14 @@ export function openPostgres(url: string, onError: (error: Error) => void): Db {
   // Without listeners, a connection lost in a database restart would end the process.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({
+    pool,
+    // A server that freezes or loses its network must not keep an institute's lock from the others.
+    onCreateConnection: async (connection) => {
+      await connection.executeQuery(
+        CompiledQuery.raw("set idle_in_transaction_session_timeout = '60s'"),
+      );
+    },
+  });
+  return new Kysely<Tables>({ dialect });
 }

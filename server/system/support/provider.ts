@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
@@ -7,11 +7,15 @@ import type { Site } from './site';
 
 /** Gives the site an SMS provider on this machine, which notes each text and answers a little later. */
 export async function addProvider(site: Site, answerMs: number) {
-  const provider = { texts: [] as { to: string; body: string }[], onText: () => {} };
+  const arrivals = new EventEmitter();
+  const provider = {
+    texts: [] as { to: string; body: string }[],
+    nextTextTo: (phone: string) => once(arrivals, phone, { signal: AbortSignal.timeout(90_000) }),
+  };
   const server = createServer((request, response) => {
     const { to, body } = Object.fromEntries(new URL(request.url, 'http://provider').searchParams);
     provider.texts.push({ to, body });
-    provider.onText();
+    arrivals.emit(to);
     setTimeout(() => response.end('accepted'), answerMs);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
