@@ -1,6 +1,9 @@
 import { accountRoutes } from './account/routes';
 import { activityRoutes } from './activity/routes';
+import { attendanceRoutes } from './attendance/routes';
 import { authRoutes } from './auth/routes';
+import { batchRoutes } from './batches/routes';
+import { subjectRoutes } from './batches/subjects';
 import { feeRoutes } from './fees/routes';
 import type { Route } from './http/route';
 import { instituteRoutes } from './institutes/routes';
@@ -19,6 +22,9 @@ export const ROUTES: Route[] = [
   ...activityRoutes,
   // Students and classes
   ...studentRoutes,
+  ...subjectRoutes,
+  ...batchRoutes,
+  ...attendanceRoutes,
   // Fees
   ...planRoutes,
   ...feeRoutes,

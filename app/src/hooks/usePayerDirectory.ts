@@ -1,7 +1,7 @@
 import type { Page } from '@fees/core/api/common';
 import type { DirectoryEntry } from '@fees/core/api/payments';
 import { MINUTE_MS } from '@fees/core/calendar';
-import { asciiDigits } from '@fees/core/money';
+import { studentMatcher } from '@fees/core/search';
 import { useMemo } from 'react';
 import { getPayerDirectory } from '../services/payments';
 import { usePagedQuery, type PagedQuery } from './useInstituteData';
@@ -21,14 +21,6 @@ export function usePayerDirectory(staleMs = 5 * MINUTE_MS): Directory {
   });
 }
 
-function matches({ name, payerName, payerPhone }: DirectoryEntry, search: string): boolean {
-  const typed = asciiDigits(search).toLowerCase();
-  const digits = typed.replace(/[\s()+-]/g, '').replace(/^0+/, '');
-  if (/^\d+$/.test(digits) && payerPhone.includes(digits)) return true;
-  const names = `${name} ${payerName}`.toLowerCase();
-  return typed.split(/\s+/).every((word) => names.includes(word));
-}
-
 /** Searches on the device, so it works the same offline. */
 export function usePayerSearch(search: string): Directory {
   const directory = usePayerDirectory(ON_SCREEN_STALE_MS);
@@ -39,7 +31,7 @@ export function usePayerSearch(search: string): Directory {
         ...data,
         pages: data.pages.map((page) => ({
           ...page,
-          items: page.items.filter((entry) => matches(entry, search)),
+          items: page.items.filter(studentMatcher(search)),
         })),
       },
     [data, search],

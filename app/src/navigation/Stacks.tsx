@@ -12,6 +12,7 @@ import { refreshInstitute } from '../hooks/useInstituteData';
 import { useMe } from '../hooks/useMe';
 import { useCan, useMembership } from '../hooks/useMembership';
 import { usePayerDirectory } from '../hooks/usePayerDirectory';
+import { useOfflineRosters } from '../hooks/useRoster';
 import { useToday } from '../hooks/useToday';
 import { CreateInstitutePage } from '../screens/auth/CreateInstitutePage';
 import { refreshStale } from '../services/queryClient';
@@ -78,6 +79,7 @@ export function InstituteStack(): ReactElement {
   const can = useCan();
   useRefreshWhenDayTurns();
   usePayerDirectory();
+  useOfflineRosters();
   return (
     <NavigationContainer theme={THEME} linking={LINKING} onStateChange={refreshStale}>
       <Stack.Navigator screenOptions={NO_HEADER}>

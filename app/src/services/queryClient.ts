@@ -1,5 +1,4 @@
 import { DAY_MS } from '@fees/core/calendar';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import {
@@ -11,12 +10,13 @@ import { STORAGE_KEYS } from '../config/storageKeys';
 import { tokenStore } from '../platform/tokenStore';
 import { store } from '../redux/store';
 import { ApiError } from './ApiError';
+import { splitStorage } from './splitStorage';
 
 export const ME_KEY = ['me'] as const;
 /** Every query of an institute has a key that starts with this. */
 export const instituteKey = (instituteId: string): readonly string[] => ['institute', instituteId];
 
-/** Android reads no stored value over about 2 MB, so a long list keeps only its start. */
+/** Android stores about 6 MB for an app, so a long list keeps only its start. */
 const STORED_PAGES = 10;
 const STORED_MS = 30 * DAY_MS;
 
@@ -54,7 +54,7 @@ function isSignedOut(): boolean {
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: splitStorage,
     key: STORAGE_KEYS.cache,
     retry: removeOldestQuery,
     serialize: (client) =>

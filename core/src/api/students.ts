@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { FEE_STATUSES } from '../ledger/status';
-import { amount, clientId, email, id, line, text } from './common';
+import { amount, clientId, email, id, line, pageQuery, text } from './common';
 import { feeFields } from './fees';
+
+export const MAX_BATCHES = 20;
 
 export const studentFields = z.object({
   name: line("Enter the student's name."),
@@ -12,7 +14,10 @@ export const studentFields = z.object({
     .union([z.literal(''), email], 'Enter an email address like name@example.com.')
     .nullish(),
   notes: text(2000).optional(),
-  batchIds: z.array(id).max(20, 'A student can be in at most 20 batches.').optional(),
+  batchIds: z
+    .array(id)
+    .max(MAX_BATCHES, `A student can be in at most ${MAX_BATCHES} batches.`)
+    .optional(),
 });
 
 export const newStudent = studentFields
@@ -42,3 +47,27 @@ export const student = z.object({
   feeStatus: z.enum(FEE_STATUSES).optional(),
 });
 export type Student = z.output<typeof student>;
+
+export const studentEdit = studentFields.partial();
+export type StudentEdit = z.output<typeof studentEdit>;
+
+const studentFilter = z.object({
+  search: text(100).optional(),
+  batchId: id.optional(),
+  feeStatus: z.enum(FEE_STATUSES, 'Choose overdue, partial, pending or paid.').optional(),
+  /** Active unless given. */
+  status: z.enum(['active', 'archived'], 'Choose active or archived.').optional(),
+});
+export type StudentFilter = z.output<typeof studentFilter>;
+export const studentQuery = pageQuery.extend(studentFilter.shape);
+
+/** What a phone keeps of every student, for rosters and search without a connection. */
+export const rosterEntry = student.pick({
+  id: true,
+  name: true,
+  payerName: true,
+  payerPhone: true,
+  status: true,
+  batchIds: true,
+});
+export type RosterEntry = z.output<typeof rosterEntry>;

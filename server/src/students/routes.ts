@@ -1,14 +1,60 @@
-import { newStudent, student, type NewStudent } from '@fees/core/api/students';
+import { pageOf } from '@fees/core/api/common';
+import {
+  newStudent,
+  rosterEntry,
+  student,
+  studentEdit,
+  studentQuery,
+  type NewStudent,
+} from '@fees/core/api/students';
 import { forbidden } from '../http/errors';
 import { changeRoute, readRoute, type Route } from '../http/route';
 import { archiveStudent, restoreStudent } from './archive';
 import { createStudents } from './create';
+import { deleteStudent, editStudent } from './edit';
+import { listRoster, listStudents } from './list';
 import { describeStudent } from './views';
 
 const setsAmounts = (input: NewStudent): boolean =>
   Boolean(input.discount || input.discountPercent || input.openingBalance);
 
 export const studentRoutes: Route[] = [
+  readRoute({
+    method: 'GET',
+    path: '/students',
+    summary: 'Students by name, searched and filtered',
+    need: 'member',
+    query: studentQuery,
+    answer: pageOf(student),
+    handle: (scope, { query }) => listStudents(scope, query),
+  }),
+  readRoute({
+    method: 'GET',
+    path: '/roster',
+    summary: 'Every student with their batches, in one page, for use offline',
+    need: 'member',
+    answer: pageOf(rosterEntry),
+    handle: async (scope) => ({ items: await listRoster(scope), nextCursor: null }),
+  }),
+  changeRoute({
+    method: 'PATCH',
+    path: '/students/:studentId',
+    summary: "Change a student's details or batches",
+    need: 'students',
+    body: studentEdit,
+    answer: student,
+    handle: async (change, { params, body }) => {
+      await editStudent(change, params.studentId, body);
+      return describeStudent(change, params.studentId);
+    },
+  }),
+  changeRoute({
+    method: 'DELETE',
+    path: '/students/:studentId',
+    summary: 'Delete a student who has no payments',
+    need: 'students',
+    handle: (change, { params }) => deleteStudent(change, params.studentId),
+  }),
   changeRoute({
     method: 'POST',
     path: '/students',

@@ -1,0 +1,80 @@
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { groupBy } from 'lodash-es';
+import type { Page, PageQuery } from '@fees/core/api/common';
+import type { RosterEntry, Student, StudentFilter } from '@fees/core/api/students';
+import { lastDay, monthOf } from '@fees/core/calendar';
+import type { FeeStatus } from '@fees/core/ledger/status';
+import { searchTerms } from '@fees/core/search';
+import { contains } from '../db/dialect';
+import { fetchPage } from '../db/paging';
+import type { Tables } from '../db/schema';
+import { forbidden } from '../http/errors';
+import type { Scope } from '../institutes/scope';
+import { IS_OPEN } from '../ledger/queries';
+import { describeStudents } from './views';
+
+const eb = expressionBuilder<Tables, 'students'>();
+
+function matching({ db }: Scope, search: string): Expression<SqlBool> {
+  const { words, digits } = searchTerms(search);
+  const allWords = eb.and(words.map((word) => contains(db, 'searchText', word)));
+  return digits ? eb.or([contains(db, 'searchText', digits), allWords]) : allWords;
+}
+
+/** `standingOf` as a condition: a student takes the most pressing status among their open dues. */
+function standingIs({ db, today }: Scope, feeStatus: FeeStatus): Expression<SqlBool> {
+  const open = db
+    .selectFrom('dues')
+    .select('dues.studentId')
+    .where('dues.studentId', '=', eb.ref('students.id'))
+    .where(IS_OPEN)
+    .where('dueDate', '<=', lastDay(monthOf(today)));
+  const owes = eb.exists(open);
+  const isOverdue = eb.exists(open.where('payBy', '<', today));
+  const paidPart = eb.exists(open.where('paidAmount', '>', 0));
+  return {
+    overdue: isOverdue,
+    partial: eb.and([paidPart, eb.not(isOverdue)]),
+    pending: eb.and([owes, eb.not(isOverdue), eb.not(paidPart)]),
+    paid: eb.not(owes),
+  }[feeStatus];
+}
+
+export async function listStudents(
+  scope: Scope,
+  { search, batchId, feeStatus, status = 'active', ...paging }: StudentFilter & PageQuery,
+): Promise<Page<Student>> {
+  if (feeStatus && !scope.can('payments'))
+    throw forbidden('Filtering by fee status needs the payments permission.');
+  let query = scope.from('students').selectAll().where('status', '=', status);
+  if (search) query = query.where(matching(scope, search));
+  if (batchId) {
+    await scope.find('batches', batchId);
+    const members = scope.from('batchStudents').select('studentId').where('batchId', '=', batchId);
+    query = query.where('id', 'in', members);
+  }
+  if (feeStatus) query = query.where(standingIs(scope, feeStatus));
+  const { items, nextCursor } = await fetchPage(query, paging, {
+    by: ['sortName', 'id'],
+    keyOf: ({ sortName, id }) => [sortName, id],
+  });
+  return { items: await describeStudents(scope, items), nextCursor };
+}
+
+export async function listRoster(scope: Scope): Promise<RosterEntry[]> {
+  const places = groupBy(
+    await scope.from('batchStudents').select(['studentId', 'batchId']).execute(),
+    'studentId',
+  );
+  const students = await scope
+    .from('students')
+    .select(['id', 'name', 'payerName', 'payerPhone', 'status'])
+    .orderBy('status')
+    .orderBy('sortName')
+    .orderBy('id')
+    .execute();
+  return students.map((row) => ({
+    ...row,
+    batchIds: (places[row.id] ?? []).map(({ batchId }) => batchId),
+  }));
+}
