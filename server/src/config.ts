@@ -42,6 +42,7 @@ const settings = z.object({
   GATEWAY_FILE: z.string().optional(),
   SIGN_UP_OPEN: flag(true),
   OWNERS_CHOOSE_TIER: flag(true),
+  TEXTS_PER_DAY: wholeNumber(1, 1e9).default(25_000),
   CODES_PER_DAY: wholeNumber(1, 1e9).default(2000),
 });
 

@@ -1,5 +1,6 @@
 import { once } from 'lodash-es';
 import type { Logger } from 'pino';
+import { storeAlerts } from './alerts/notify';
 import { buildApp } from './app';
 import { systemClock } from './clock';
 import type { Config } from './config';
@@ -49,6 +50,7 @@ export async function realServices(config: Config, log: Logger): Promise<Service
     log,
     clock: systemClock,
     ...senders,
+    notify: storeAlerts(db, systemClock),
     demo: false,
   };
 }

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Notify } from './alerts/notify';
 import type { CodeSender } from './auth/codes';
 import type { Clock } from './clock';
 import type { Config } from './config';
@@ -13,5 +14,6 @@ export interface Services {
   log: Logger;
   gateway: Gateway;
   codes: CodeSender;
+  notify: Notify;
   demo: boolean;
 }

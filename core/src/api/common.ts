@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isDay, isMonth } from '../calendar';
 import { AMOUNT_LIMIT_MESSAGE, MAX_AMOUNT } from '../money';
 
-export const id = z.string().regex(/^[\w.-]{1,80}$/, 'This is not a valid id.');
+export const id = z.string().regex(/^[\w.-]{1,100}$/, 'This is not a valid id.');
 /** An id made by the client, which lets a create be repeated safely. */
 export const clientId = z
   .string()

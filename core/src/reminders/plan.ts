@@ -57,14 +57,19 @@ export interface PlanningFacts {
   keepsMissedTimes: boolean;
 }
 
-const queuedAt = (
+export const queuedAt = (
   at: Instant,
-): Pick<Reminder, 'status' | 'reason' | 'attempts' | 'scheduledFor' | 'sendAt'> => ({
+): Pick<
+  Reminder,
+  'status' | 'reason' | 'attempts' | 'scheduledFor' | 'sendAt' | 'retriedAt' | 'textId'
+> => ({
   status: 'queued',
   reason: null,
   attempts: 0,
   scheduledFor: at,
   sendAt: at,
+  retriedAt: null,
+  textId: null,
 });
 
 function revise(row: Reminder, at: Instant | undefined, facts: PlanningFacts): Reminder {
@@ -82,7 +87,11 @@ function revise(row: Reminder, at: Instant | undefined, facts: PlanningFacts): R
     return { ...row, ...queuedAt(at ?? row.scheduledFor) };
   }
   const hasMoved =
-    row.status === 'queued' && row.attempts === 0 && at !== undefined && at !== row.scheduledFor;
+    row.status === 'queued' &&
+    row.attempts === 0 &&
+    row.retriedAt === null &&
+    at !== undefined &&
+    at !== row.scheduledFor;
   return hasMoved ? { ...row, ...queuedAt(at) } : row;
 }
 

@@ -52,4 +52,8 @@ export interface Reminder {
   scheduledFor: Instant;
   /** When the sender should next look at it, while it is queued. */
   sendAt: Instant;
+  /** When the owner last pressed Retry. Such a row waits for no hour. */
+  retriedAt: Instant | null;
+  /** The text that last carried it. */
+  textId: string | null;
 }

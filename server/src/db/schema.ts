@@ -59,6 +59,10 @@ export interface InstituteRow {
   receiptSeries: string;
   lastReceipt: number;
   nextNightAt: Instant;
+  nextDigestAt: Instant;
+  /** How many texts went to the gateway on `textsOn`, for the daily limit. */
+  textsCount: number;
+  textsOn: Day | null;
   createdAt: Instant;
 }
 
@@ -157,6 +161,36 @@ export interface AllocationRow extends OfStudent, Allocation {}
 
 export interface ReminderRow extends OfStudent, Reminder {}
 
+/** One attempt to reach one phone, with the words that were used. */
+export interface TextRow extends OfInstitute {
+  id: string;
+  channel: Channel;
+  toPhone: string;
+  body: string;
+  status: 'sending' | 'sent' | 'delivered' | 'failed' | 'opened';
+  providerId: string | null;
+  error: string | null;
+  day: Day;
+  at: Instant;
+}
+
+/** A delivery report that came before the gateway's answer had told us its id. */
+export interface EarlyReportRow {
+  providerId: string;
+  outcome: 'delivered' | 'failed';
+  error: string | null;
+  at: Instant;
+}
+
+export interface AlertRow extends OfInstitute {
+  id: string;
+  userId: string;
+  title: string;
+  body: string;
+  at: Instant;
+  seenAt: Instant | null;
+}
+
 export interface AttendanceRow extends OfStudent {
   id: string;
   batchId: string;
@@ -208,6 +242,10 @@ export interface Tables {
   refunds: RefundRow;
   allocations: AllocationRow;
   reminders: ReminderRow;
+  texts: TextRow;
+  earlyReports: EarlyReportRow;
+  wordings: OfInstitute & { key: string; wording: string };
+  alerts: AlertRow;
   attendance: AttendanceRow;
   activity: ActivityRow;
 }
@@ -242,6 +280,10 @@ export const TABLE_ORDER = Object.keys({
   refunds: 0,
   allocations: 0,
   reminders: 0,
+  texts: 0,
+  earlyReports: 0,
+  wordings: 0,
+  alerts: 0,
   attendance: 0,
   activity: 0,
 } satisfies Record<keyof Tables, 0>) as (keyof Tables)[];

@@ -37,10 +37,7 @@ export function safeReason(text: string, secrets: string[]): string {
     JSON.stringify(secret).slice(1, -1),
   ]);
   const longestFirst = sortBy(uniq(spellings), (secret) => -secret.length);
-  const hidden = longestFirst.reduce(
-    (rest, secret) => rest.replace(patternOf(secret), '…'),
-    text,
-  );
+  const hidden = longestFirst.reduce((rest, secret) => rest.replace(patternOf(secret), '…'), text);
   return hidden
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim()

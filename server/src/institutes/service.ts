@@ -5,6 +5,7 @@ import { PERMISSIONS } from '@fees/core/permissions';
 import { STUDENT_LIMITS } from '@fees/core/tiers';
 import { isTimeZone } from '@fees/core/zone';
 import { findUser } from '../auth/users';
+import { nextDigestAt } from '../alerts/digest';
 import { insertRows } from '../db/rows';
 import { toFlag, type InstituteRow } from '../db/schema';
 import { conflict, forbidden, invalid } from '../http/errors';
@@ -74,6 +75,12 @@ export function createInstitute(
       receiptSeries: '',
       lastReceipt: 0,
       nextNightAt: nextMidnight(now, input.timeZone),
+      nextDigestAt: nextDigestAt(now, {
+        reminderHour: input.reminderHour ?? 9,
+        timeZone: input.timeZone,
+      }),
+      textsCount: 0,
+      textsOn: null,
       createdAt: now,
     };
     if (!services.config.SIGN_UP_OPEN && other && owned.length === 0) {

@@ -61,6 +61,9 @@ create table institutes (
   receiptSeries text not null,
   lastReceipt integer not null,
   nextNightAt text not null,
+  nextDigestAt text not null,
+  textsCount integer not null,
+  textsOn text,
   createdAt text not null
 );
 create index institutes_by_night on institutes (nextNightAt);
@@ -300,11 +303,57 @@ create table reminders (
   reason text,
   attempts integer not null,
   scheduledFor text not null,
-  sendAt text not null
+  sendAt text not null,
+  retriedAt text,
+  textId text
 );
 create index reminders_by_due on reminders (dueId);
 create index reminders_by_time on reminders (instituteId, scheduledFor);
 create index reminders_queued on reminders (sendAt) where status = 'queued';
+create index reminders_by_status on reminders (instituteId, status, scheduledFor) where status <> 'queued';
+create index reminders_by_text on reminders (textId) where textId is not null;
+
+create table texts (
+  ${ID},
+  ${INSTITUTE},
+  channel text not null,
+  toPhone text not null,
+  body text not null,
+  status text not null,
+  providerId text,
+  error text,
+  day text not null,
+  at text not null
+);
+create index texts_by_day on texts (instituteId, day);
+create index texts_by_provider on texts (providerId) where providerId is not null;
+create index texts_sending on texts (at) where status = 'sending';
+
+create table earlyReports (
+  providerId text not null,
+  outcome text not null,
+  error text,
+  at text not null,
+  primary key (providerId, outcome)
+);
+
+create table wordings (
+  ${INSTITUTE},
+  key text not null,
+  wording text not null,
+  primary key (instituteId, key)
+);
+
+create table alerts (
+  ${ID},
+  ${INSTITUTE},
+  userId text not null,
+  title text not null,
+  body text not null,
+  at text not null,
+  seenAt text
+);
+create index alerts_by_institute on alerts (instituteId, at);
 `;
 
 export async function up(db: Kysely<unknown>): Promise<void> {

@@ -1,0 +1,169 @@
+import { groupBy, keyBy, uniq } from 'lodash-es';
+import type { Channel } from '@fees/core/api/institutes';
+import type { DraftText } from '@fees/core/api/reminders';
+import type { Day } from '@fees/core/calendar';
+import { reasonToStop } from '@fees/core/reminders/plan';
+import type { ReminderReason } from '@fees/core/reminders/types';
+import {
+  DEFAULT_WORDING,
+  fillWording,
+  prepareText,
+  writeText,
+  type Variables,
+  type WordingKey,
+} from '@fees/core/reminders/wording';
+import { isAmong } from '../db/dialect';
+import type { DueRow, PayerRow, StudentRow } from '../db/schema';
+import type { Scope } from '../institutes/scope';
+import { IS_OPEN } from '../ledger/queries';
+
+export type PayerChoices = Pick<PayerRow, 'language' | 'channel' | 'optedOut'>;
+export const DEFAULT_PAYER: PayerChoices = { language: 'en', channel: null, optedOut: 0 };
+
+/** Whether texts on this channel leave by themselves, rather than by the owner's tap. */
+export const isAutomatic = (scope: Scope, channel: Channel): boolean =>
+  scope.institute.gatewayApproved === 1 && scope.services.gateway.supports(channel);
+
+export async function loadPayers(
+  scope: Scope,
+  phones: readonly string[],
+): Promise<(phone: string) => PayerChoices> {
+  const rows = await scope
+    .from('payers')
+    .selectAll()
+    .where(isAmong(scope.db, 'phone', phones))
+    .execute();
+  const byPhone = new Map(rows.map((row) => [row.phone, row]));
+  return (phone) => byPhone.get(phone) ?? DEFAULT_PAYER;
+}
+
+export async function loadWordings(scope: Scope): Promise<Record<WordingKey, string>> {
+  const rows = await scope.from('wordings').select(['key', 'wording']).execute();
+  return {
+    ...DEFAULT_WORDING,
+    ...Object.fromEntries(rows.map(({ key, wording }) => [key, wording])),
+  };
+}
+
+export interface Rendered {
+  body: string;
+  templateId: string;
+  variables: Variables;
+}
+
+/** A gateway's registered wording wins, so that the log holds what was really sent. */
+export function render(
+  scope: Scope,
+  channel: Channel,
+  key: WordingKey,
+  wording: string,
+  variables: Variables,
+): Rendered {
+  const registered = isAutomatic(scope, channel)
+    ? scope.services.gateway.registeredTemplate(channel, key)
+    : undefined;
+  if (!registered) return { body: writeText(wording, variables), templateId: key, variables };
+  // A registered template takes no empty variable.
+  const filled = { ...variables, upi: variables.upi || '-' };
+  return {
+    body: fillWording(registered.wording, filled),
+    templateId: registered.id,
+    variables: filled,
+  };
+}
+
+interface Mention {
+  id: string;
+  studentId: string;
+  dueId: string;
+}
+
+export type Draft = DraftText & Rendered;
+
+/** Some students as they stand now, with all that it takes to write to their payers. */
+export class Audience {
+  private constructor(
+    private readonly scope: Scope,
+    private readonly students: Record<string, StudentRow>,
+    private readonly openDues: Record<string, DueRow[]>,
+    private readonly payerOf: (phone: string) => PayerChoices,
+    private readonly wordings: Record<WordingKey, string>,
+  ) {}
+
+  static async of(scope: Scope, studentIds: readonly string[]): Promise<Audience> {
+    const { db } = scope;
+    const students = await scope.findAll('students', uniq(studentIds));
+    const theirs = isAmong(
+      db,
+      'studentId',
+      students.map(({ id }) => id),
+    );
+    const dues = await db.selectFrom('dues').selectAll().where(theirs).where(IS_OPEN).execute();
+    const payerOf = await loadPayers(
+      scope,
+      students.map(({ payerPhone }) => payerPhone),
+    );
+    return new Audience(
+      scope,
+      keyBy(students, 'id'),
+      groupBy(dues, 'studentId'),
+      payerOf,
+      await loadWordings(scope),
+    );
+  }
+
+  student(studentId: string): StudentRow {
+    return this.students[studentId] as StudentRow;
+  }
+
+  duesOf(studentId: string): DueRow[] {
+    return this.openDues[studentId] ?? [];
+  }
+
+  reasonToStop({ studentId, dueId }: Mention): ReminderReason | null {
+    const student = this.student(studentId);
+    const due = this.duesOf(studentId).find(({ id }) => id === dueId);
+    if (!due) return 'paid';
+    const optedOut = this.payerOf(student.payerPhone).optedOut === 1;
+    return reasonToStop(due, {
+      archived: student.status === 'archived',
+      optedOut,
+      phoneValid: student.phoneValid === 1,
+    });
+  }
+
+  /** One text for reminders that share a phone: their dues, and those students' other overdue ones. */
+  draft(
+    mentions: readonly Mention[],
+    { on = this.scope.today, channel }: { on?: Day; channel?: Channel } = {},
+  ): Draft {
+    const { institute } = this.scope;
+    const students = uniq(mentions.map(({ studentId }) => studentId)).map((id) => this.student(id));
+    const { payerName, payerPhone } = students[0] as StudentRow;
+    const payer = this.payerOf(payerPhone);
+    const dues = students
+      .flatMap(({ id, name }) => this.duesOf(id).map((due) => ({ ...due, studentName: name })))
+      .filter((due) => due.payBy < on || mentions.some(({ dueId }) => dueId === due.id))
+      .sort(
+        (a, b) => a.dueDate.localeCompare(b.dueDate) || a.studentName.localeCompare(b.studentName),
+      );
+    const by = channel ?? payer.channel ?? institute.reminderChannel;
+    const { key, variables, amount } = prepareText({
+      dues,
+      today: on,
+      language: payer.language,
+      channel: by,
+      payerName,
+      institute,
+    });
+    return {
+      ...render(this.scope, by, key, this.wordings[key], variables),
+      reminderIds: mentions.map(({ id }) => id),
+      students,
+      payerName,
+      toPhone: payerPhone,
+      channel: by,
+      amount,
+    };
+  }
+}
