@@ -1,6 +1,7 @@
 import { accountRoutes } from './account/routes';
 import { activityRoutes } from './activity/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
 import { batchRoutes } from './batches/routes';
 import { subjectRoutes } from './batches/subjects';
@@ -9,6 +10,8 @@ import type { Route } from './http/route';
 import { instituteRoutes } from './institutes/routes';
 import { paymentRoutes } from './payments/routes';
 import { planRoutes } from './plans/routes';
+import { reminderRoutes } from './reminders/routes';
+import { reminderSettingRoutes } from './reminders/settingRoutes';
 import { studentRoutes } from './students/routes';
 import { teamRoutes } from './team/routes';
 import { totalsRoutes } from './totals/routes';
@@ -33,4 +36,7 @@ export const ROUTES: Route[] = [
   // Totals
   ...totalsRoutes,
   // Reminders
+  ...reminderRoutes,
+  ...reminderSettingRoutes,
+  ...alertRoutes,
 ];
