@@ -7,6 +7,7 @@ import { batchRoutes } from './batches/routes';
 import { subjectRoutes } from './batches/subjects';
 import { feeRoutes } from './fees/routes';
 import type { Route } from './http/route';
+import { importRoutes } from './imports/routes';
 import { instituteRoutes } from './institutes/routes';
 import { paymentRoutes } from './payments/routes';
 import { planRoutes } from './plans/routes';
@@ -25,6 +26,7 @@ export const ROUTES: Route[] = [
   ...activityRoutes,
   // Students and classes
   ...studentRoutes,
+  ...importRoutes,
   ...subjectRoutes,
   ...batchRoutes,
   ...attendanceRoutes,

@@ -33,3 +33,6 @@ export interface AddressBar {
   /** Drops the link to the open screen, which means nothing to another account or institute. */
   clear(): void;
 }
+
+/** The bytes of a file that the document picker returned. */
+export type ReadPicked = (picked: { uri: string; file?: Blob }) => Promise<ArrayBuffer>;

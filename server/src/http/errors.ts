@@ -24,7 +24,7 @@ export const invalid = (field: string, message: string): Refusal =>
   new Refusal(422, 'invalid', message, { [field]: message });
 export const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);
 
-function asRefusal(error: FastifyError): Refusal | null {
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal | null {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const fields: Record<string, string> = {};
@@ -33,8 +33,14 @@ function asRefusal(error: FastifyError): Refusal | null {
     }
     return new Refusal(422, 'invalid', Object.values(fields)[0] ?? error.message, fields);
   }
-  if (error.statusCode === 413)
-    return new Refusal(413, 'too_large', 'This is too large to accept.');
+  if (error.statusCode === 413) {
+    const megabytes = request.routeOptions.bodyLimit / 1024 / 1024;
+    return new Refusal(
+      413,
+      'too_large',
+      `This is too large to accept. The limit is ${megabytes} MB.`,
+    );
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new Refusal(422, 'unreadable', `The request could not be read. ${error.message}`);
   }
@@ -46,7 +52,7 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  let refusal = asRefusal(error);
+  let refusal = asRefusal(error, request);
   if (!refusal) {
     request.log.error({ err: error }, 'A request failed.');
     const fault = databaseFault(error);
