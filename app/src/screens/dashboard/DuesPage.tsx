@@ -1,8 +1,100 @@
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '../../components/ui';
+import { CollectedLine } from '../../components/totals/CollectedLine';
+import { DueLine } from '../../components/totals/DueLine';
+import { DuesNarrowing } from '../../components/totals/DuesNarrowing';
+import { ListTotal } from '../../components/totals/ListTotal';
+import { Button, ChipBar, ListPage, Row, SearchBox } from '../../components/ui';
+import { useDuesChoices, type DuesView } from '../../hooks/useDuesChoices';
+import { useCan } from '../../hooks/useMembership';
+import { useToday } from '../../hooks/useToday';
+import { useCanReport, useCollected, useCsvExport, useDueList } from '../../hooks/useTotals';
+import { useGo } from '../../navigation/useGo';
+
+const OWED_VIEWS: DuesView[] = ['toCollect', 'overdue', 'pending', 'next7Days', 'partial'];
+const VIEWS: DuesView[] = [...OWED_VIEWS, 'collected', 'paid', 'waived', 'all'];
 
 export function DuesPage(): ReactElement {
   const { t } = useTranslation();
-  return <Page title={t('common.appName')} />;
+  const go = useGo();
+  const can = useCan();
+  const today = useToday();
+  const exportCsv = useCsvExport();
+  const choices = useDuesChoices();
+  const { view, choose } = choices;
+  const showsPayments = view === 'collected';
+  const dues = useDueList(choices.dues, !showsPayments);
+  const payments = useCollected(choices.payments, showsPayments);
+  const whole = (showsPayments ? payments : dues).data?.pages[0];
+  const search = useCallback((text: string) => choose({ search: text || undefined }), [choose]);
+
+  const exportAction = useCanReport() && {
+    icon: 'share-outline' as const,
+    label: t('dashboard.exportCsv'),
+    onPress: () =>
+      exportCsv(
+        showsPayments
+          ? { report: 'payments', suffix: choices.payments.day ?? choices.payments.month ?? today, query: choices.payments }
+          : { report: 'dues', suffix: today, query: choices.dues },
+      ),
+  };
+  const noMatch = choices.isNarrowed && {
+    message: t('dashboard.list.noMatch'),
+    action: { label: t('dashboard.list.clear'), onPress: choices.clear },
+  };
+  const frame = {
+    title: t('dashboard.list.title'),
+    headerContent: <SearchBox label={t('dashboard.list.search')} value={choices.dues.search} onSearch={search} />,
+    listHeader: (
+      <>
+        <ChipBar
+          label={t('dashboard.list.show')}
+          options={VIEWS.map((value) => ({ value, label: t(`dashboard.filters.${value}`) }))}
+          value={view}
+          onChange={(filter) => choose({ filter })}
+        />
+        <DuesNarrowing choices={choices} />
+        {whole ? (
+          <ListTotal
+            total={whole.total}
+            caption={`${t(`dashboard.filters.${view}`)} · ${t(showsPayments ? 'dashboard.payments' : 'dashboard.dues', { count: whole.count })}`}
+          >
+          </ListTotal>
+        ) : null}
+      </>
+    ),
+  };
+
+  if (showsPayments) {
+    return (
+      <ListPage
+        {...frame}
+        actions={[exportAction]}
+        query={payments}
+        renderItem={(payment) => <CollectedLine payment={payment} />}
+        empty={{
+          icon: 'wallet-outline',
+          title: t('dashboard.list.noPaymentsTitle'),
+          message: t('dashboard.list.noPayments'),
+          action: { label: t('dashboard.recordPayment'), onPress: () => go.to('PickPayer') },
+          ...noMatch,
+        }}
+      />
+    );
+  }
+  return (
+    <ListPage
+      {...frame}
+      actions={[exportAction]}
+      query={dues}
+      renderItem={(due) => <DueLine due={due} />}
+      empty={{
+        icon: 'receipt-outline',
+        title: t('dashboard.list.emptyTitle'),
+        message: t('dashboard.list.empty'),
+        action: can('students') && { label: t('dashboard.setup.student'), onPress: () => go.to('StudentForm') },
+        ...noMatch,
+      }}
+    />
+  );
 }
