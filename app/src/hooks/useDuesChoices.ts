@@ -1,5 +1,10 @@
 import { month as monthSchema } from '@fees/core/api/common';
-import { DUE_FILTERS, type DueFilterName, type DueSort, type PaymentFilter } from '@fees/core/api/dueList';
+import {
+  DUE_FILTERS,
+  type DueFilterName,
+  type DueSort,
+  type PaymentFilter,
+} from '@fees/core/api/dueList';
 import { monthOf, type Day, type Month } from '@fees/core/calendar';
 import type { PaymentMethod } from '@fees/core/ledger/types';
 import { useGo, useParams } from '../navigation/useGo';
@@ -50,8 +55,16 @@ export function useDuesChoices(): DuesChoices {
   const view = params.filter === 'collected' ? 'collected' : filter;
   const month = monthSchema.safeParse(params.month).data ?? monthOf(today);
   const asOfToday = view === 'overdue' || view === 'next7Days';
-  const dues = { filter, batchId, feePlanId, search, sort, ...(asOfToday ? { datedIn } : { month }) };
-  const narrowing = view === 'collected' ? [day, method] : [batchId, feePlanId, asOfToday && datedIn];
+  const dues = {
+    filter,
+    batchId,
+    feePlanId,
+    search,
+    sort,
+    ...(asOfToday ? { datedIn } : { month }),
+  };
+  const narrowing =
+    view === 'collected' ? [day, method] : [batchId, feePlanId, asOfToday && datedIn];
   return {
     view,
     asOfToday,

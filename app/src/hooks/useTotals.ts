@@ -1,9 +1,27 @@
 import type { DueList, PaymentFilter, PaymentList } from '@fees/core/api/dueList';
-import type { Dashboard, DefaulterList, Forecast, MonthSummary, Revenue, RevenueQuery } from '@fees/core/api/totals';
+import type {
+  Dashboard,
+  DefaulterList,
+  Forecast,
+  MonthSummary,
+  Revenue,
+  RevenueQuery,
+} from '@fees/core/api/totals';
 import type { Month } from '@fees/core/calendar';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { instituteApi } from '../services/http';
-import { getDashboard, getForecast, getMonthSummary, getRevenue, listCollected, listDefaulters, listDues, shareCsv, type CsvRequest, type SortedDueFilter } from '../services/totals';
+import {
+  getDashboard,
+  getForecast,
+  getMonthSummary,
+  getRevenue,
+  listCollected,
+  listDefaulters,
+  listDues,
+  shareCsv,
+  type CsvRequest,
+  type SortedDueFilter,
+} from '../services/totals';
 import { useInstituteQuery, usePagedQuery, type PagedQuery } from './useInstituteData';
 import { useCan, useMembership } from './useMembership';
 
@@ -25,7 +43,9 @@ export const useCollected = (filter: PaymentFilter, enabled: boolean): PagedQuer
   });
 
 export const useMonthSummary = (month: Month): UseQueryResult<MonthSummary> =>
-  useInstituteQuery(['monthSummary', month], (api) => getMonthSummary(api, month), { persist: true });
+  useInstituteQuery(['monthSummary', month], (api) => getMonthSummary(api, month), {
+    persist: true,
+  });
 
 export const useForecast = (): UseQueryResult<Forecast> =>
   useInstituteQuery(['forecast'], getForecast, { persist: true });

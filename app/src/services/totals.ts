@@ -1,5 +1,18 @@
-import type { DueFilter, DueList, DueSort, PaymentFilter, PaymentList } from '@fees/core/api/dueList';
-import type { Dashboard, DefaulterList, Forecast, MonthSummary, Revenue, RevenueQuery } from '@fees/core/api/totals';
+import type {
+  DueFilter,
+  DueList,
+  DueSort,
+  PaymentFilter,
+  PaymentList,
+} from '@fees/core/api/dueList';
+import type {
+  Dashboard,
+  DefaulterList,
+  Forecast,
+  MonthSummary,
+  Revenue,
+  RevenueQuery,
+} from '@fees/core/api/totals';
 import type { Month } from '@fees/core/calendar';
 import { share } from '../platform/share';
 import type { Api } from './http';
@@ -12,8 +25,11 @@ export const getDashboard = (api: Api, month: Month): Promise<Dashboard> =>
 export const listDues = (api: Api, filter: SortedDueFilter, cursor?: string): Promise<DueList> =>
   api.get('/dues', { ...filter, cursor });
 
-export const listCollected = (api: Api, filter: PaymentFilter, cursor?: string): Promise<PaymentList> =>
-  api.get('/payments', { ...filter, cursor });
+export const listCollected = (
+  api: Api,
+  filter: PaymentFilter,
+  cursor?: string,
+): Promise<PaymentList> => api.get('/payments', { ...filter, cursor });
 
 export const getMonthSummary = (api: Api, month: Month): Promise<MonthSummary> =>
   api.get('/reports/month', { month });

@@ -3,9 +3,7 @@ import { formatDay } from '@fees/core/calendar';
 import { formatMoney, sumOf, type Currency, type Money } from '@fees/core/money';
 import escape from 'lodash/escape';
 import { i18n } from '../../i18n';
-import { colors } from '../../theme';
-
-type Line = [label: string, value: string];
+import { printedPage, printedTable, type PrintedLine as Line } from '../../services/printing';
 
 /** One wording for the screen, the shared text and the printed page. */
 export interface ReceiptDocument {
@@ -64,29 +62,13 @@ export function receiptText(document: ReceiptDocument): string {
     .join('\n\n');
 }
 
-const PRINT_STYLE = `
-body { max-width: 480px; margin: 32px auto; font: 15px/1.5 system-ui, sans-serif; color: ${colors.text}; overflow-wrap: anywhere }
-h1 { margin: 0; font-size: 24px; color: ${colors.primary} }
-h2 { margin: 20px 0 4px; font-size: 15px }
-table { width: 100%; border-collapse: collapse }
-th, td { padding: 7px 0; border-bottom: 1px solid ${colors.border}; vertical-align: top }
-th { text-align: left; font-weight: 400; color: ${colors.muted} }
-td { text-align: right; font-weight: 600 }
-.amount { margin: 16px 0; font-size: 30px; font-weight: 800 }`;
-
 export function receiptHtml(document: ReceiptDocument): string {
   const { t } = i18n;
-  const table = (lines: Line[]): string =>
-    `<table>${lines.map(([label, value]) => `<tr><th>${escape(label)}</th><td>${escape(value)}</td></tr>`).join('')}</table>`;
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
-<title>${escape(document.number)}</title><style>${PRINT_STYLE}</style></head><body>
-<h1>${escape(document.institute)}</h1>
-<div>${escape(document.number)}</div>
-<p class="amount">${t('payments.receipt.received')} ${escape(document.amount)}</p>
-${table(document.facts)}
+  const body = `<p class="amount">${t('payments.receipt.received')} ${escape(document.amount)}</p>
+${printedTable(document.facts)}
 <h2>${t('payments.receipt.paidFor')}</h2>
-${table(document.paidFor)}
+${printedTable(document.paidFor)}
 <p>${escape(document.balance.join(': '))}</p>
-<p>${t('payments.receipt.thanks')}</p>
-</body></html>`;
+<p>${t('payments.receipt.thanks')}</p>`;
+  return printedPage(document.institute, document.number, body);
 }

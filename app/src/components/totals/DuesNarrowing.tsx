@@ -26,12 +26,22 @@ function PickerChip<Value>({ title, options, value, onPick }: PickerProps<Value>
         selected={value !== options[0]?.value}
         onPress={() => setOpen(true)}
       />
-      <OptionSheet visible={open} title={title} options={options} selected={[value]} onPick={onPick} onClose={() => setOpen(false)} />
+      <OptionSheet
+        visible={open}
+        title={title}
+        options={options}
+        selected={[value]}
+        onPick={onPick}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 }
 
-const named = (anyLabel: string, rows: readonly { id: string; name: string }[] = []): PickerProps<string | undefined>['options'] => [
+const named = (
+  anyLabel: string,
+  rows: readonly { id: string; name: string }[] = [],
+): PickerProps<string | undefined>['options'] => [
   { value: undefined, label: anyLabel },
   ...rows.map(({ id, name }) => ({ value: id, label: name })),
 ];
@@ -47,15 +57,24 @@ export function DuesNarrowing({ choices }: { choices: DuesChoices }): ReactEleme
   const day = view === 'collected' && payments.day;
   return (
     <ChipScroller>
-      <Chip icon="calendar-outline" label={day ? formatDay(day) : monthLabel} selected={Boolean(day || dues.datedIn)} onPress={() => setPickingMonth(true)} />
+      <Chip
+        icon="calendar-outline"
+        label={day ? formatDay(day) : monthLabel}
+        selected={Boolean(day || dues.datedIn)}
+        onPress={() => setPickingMonth(true)}
+      />
       <MonthSheet
         visible={pickingMonth}
         title={t('dashboard.list.month')}
         value={month}
-        onChange={(picked) => choose(asOfToday ? { datedIn: picked } : { month: picked, day: undefined })}
+        onChange={(picked) =>
+          choose(asOfToday ? { datedIn: picked } : { month: picked, day: undefined })
+        }
         onClose={() => setPickingMonth(false)}
       />
-      {choices.isNarrowed ? <Chip icon="close" label={t('common.clear')} onPress={choices.clear} /> : null}
+      {choices.isNarrowed ? (
+        <Chip icon="close" label={t('common.clear')} onPress={choices.clear} />
+      ) : null}
       {view === 'collected' ? (
         <PickerChip
           title={t('dashboard.list.method')}
@@ -70,12 +89,25 @@ export function DuesNarrowing({ choices }: { choices: DuesChoices }): ReactEleme
         <>
           <PickerChip
             title={t('dashboard.list.sort')}
-            options={DUE_SORTS.map((value) => ({ value, label: t(`dashboard.list.sorts.${value}`) }))}
+            options={DUE_SORTS.map((value) => ({
+              value,
+              label: t(`dashboard.list.sorts.${value}`),
+            }))}
             value={dues.sort}
             onPick={(sort) => choose({ sort })}
           />
-          <PickerChip title={t('dashboard.list.batch')} options={named(t('dashboard.list.anyBatch'), batches)} value={dues.batchId} onPick={(batchId) => choose({ batchId })} />
-          <PickerChip title={t('dashboard.list.plan')} options={named(t('dashboard.list.anyPlan'), plans)} value={dues.feePlanId} onPick={(feePlanId) => choose({ feePlanId })} />
+          <PickerChip
+            title={t('dashboard.list.batch')}
+            options={named(t('dashboard.list.anyBatch'), batches)}
+            value={dues.batchId}
+            onPick={(batchId) => choose({ batchId })}
+          />
+          <PickerChip
+            title={t('dashboard.list.plan')}
+            options={named(t('dashboard.list.anyPlan'), plans)}
+            value={dues.feePlanId}
+            onPick={(feePlanId) => choose({ feePlanId })}
+          />
         </>
       )}
     </ChipScroller>

@@ -18,7 +18,12 @@ export function FirstSteps({ setup }: Pick<Dashboard, 'setup'>): ReactElement {
       <SectionHeading title={t('dashboard.setup.title')} icon="flag-outline" />
       {STEPS.map(({ name, doneWhen, icon, screen }) =>
         setup[doneWhen] ? (
-          <RowCard key={name} title={t(`dashboard.setup.${name}Done`)} icon="checkmark" tone="success" />
+          <RowCard
+            key={name}
+            title={t(`dashboard.setup.${name}Done`)}
+            icon="checkmark"
+            tone="success"
+          />
         ) : (
           <RowCard
             key={name}
@@ -29,7 +34,11 @@ export function FirstSteps({ setup }: Pick<Dashboard, 'setup'>): ReactElement {
           />
         ),
       )}
-      <Button variant="text" label={t('dashboard.setup.import')} onPress={() => go.to('StudentImport')} />
+      <Button
+        variant="text"
+        label={t('dashboard.setup.import')}
+        onPress={() => go.to('StudentImport')}
+      />
     </>
   );
 }

@@ -1,5 +1,15 @@
 import type { Dashboard } from '@fees/core/api/totals';
-import { addDays, addMonths, dayIn, dayNumber, earlier, formatShortDay, lastDay, monthName, monthOf } from '@fees/core/calendar';
+import {
+  addDays,
+  addMonths,
+  dayIn,
+  dayNumber,
+  earlier,
+  formatShortDay,
+  lastDay,
+  monthName,
+  monthOf,
+} from '@fees/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
@@ -23,7 +33,9 @@ export function FourFigures({ figures }: { figures: Dashboard }): ReactElement {
   function comparison(): string {
     const before = addMonths(month, -1);
     const sameDay = earlier(dayIn(before, dayNumber(today)), lastDay(before));
-    const when = isRunning ? t('dashboard.cards.byDay', { day: formatShortDay(sameDay) }) : monthName(before);
+    const when = isRunning
+      ? t('dashboard.cards.byDay', { day: formatShortDay(sameDay) })
+      : monthName(before);
     if (collected === collectedBefore) return t('dashboard.cards.same', { when });
     const amount = money(Math.abs(collected - collectedBefore));
     return t(`dashboard.cards.${collected > collectedBefore ? 'more' : 'less'}`, { amount, when });
@@ -35,7 +47,8 @@ export function FourFigures({ figures }: { figures: Dashboard }): ReactElement {
     pending: [figures.pending > 0 && t('dashboard.cards.notLate')],
     overdue: [
       overdueThisMonth > 0 && t('dashboard.cards.thisMonth', { amount: money(overdueThisMonth) }),
-      overdue > overdueThisMonth && t('dashboard.cards.older', { amount: money(overdue - overdueThisMonth) }),
+      overdue > overdueThisMonth &&
+        t('dashboard.cards.older', { amount: money(overdue - overdueThisMonth) }),
       asOfToday,
     ],
     next7Days: [t('dashboard.cards.until', { day: formatShortDay(addDays(today, 6)) }), asOfToday],
@@ -49,7 +62,9 @@ export function FourFigures({ figures }: { figures: Dashboard }): ReactElement {
           label={t(`dashboard.filters.${name}`)}
           value={money(figures[name])}
           hint={[
-            t(name === 'collected' ? 'dashboard.payments' : 'dashboard.dues', { count: counts[name] }),
+            t(name === 'collected' ? 'dashboard.payments' : 'dashboard.dues', {
+              count: counts[name],
+            }),
             ...notes[name].filter(Boolean),
           ].join('\n')}
           icon={icon}

@@ -19,9 +19,19 @@ export function MonthProgress({ month, figures }: Props): ReactElement {
   const money = useMoney();
   const go = useGo();
   const amount = figures ? money(figures.stillToCollect) : '–';
-  const { billed = 0, paid = 0, waived = 0, students = 0, studentsPaid = 0 } = figures?.progress ?? {};
+  const {
+    billed = 0,
+    paid = 0,
+    waived = 0,
+    students = 0,
+    studentsPaid = 0,
+  } = figures?.progress ?? {};
   const paidOfBilled = [
-    t('dashboard.paidOfBilled', { paid: money(paid), billed: money(billed), month: monthName(month) }),
+    t('dashboard.paidOfBilled', {
+      paid: money(paid),
+      billed: money(billed),
+      month: monthName(month),
+    }),
     ...(waived > 0 ? [t('dashboard.waivedToo', { amount: money(waived) })] : []),
   ].join(' · ');
   return (
@@ -34,7 +44,13 @@ export function MonthProgress({ month, figures }: Props): ReactElement {
           {t('dashboard.stillToCollect')}
         </AppText>
         <Row gap={space.xs}>
-          <AppText variant="figure" tone="onSolid" numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
+          <AppText
+            variant="figure"
+            tone="onSolid"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.amount}
+          >
             {amount}
           </AppText>
           <Icon name="chevron-forward" size={18} color={colors.onPrimaryMuted} />

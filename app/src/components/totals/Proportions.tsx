@@ -11,7 +11,13 @@ export interface Part {
 }
 
 /** The parts of one total, each with a bar for its share. */
-export function Proportions({ parts, tone }: { parts: readonly Part[]; tone?: Tone }): ReactElement {
+export function Proportions({
+  parts,
+  tone,
+}: {
+  parts: readonly Part[];
+  tone?: Tone;
+}): ReactElement {
   const money = useMoney();
   const total = sumOf(parts, ({ amount }) => amount);
   return (

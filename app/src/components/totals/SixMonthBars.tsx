@@ -42,7 +42,11 @@ export function SixMonthBars({ bars, onOpen }: Props): ReactElement {
           return (
             <Touchable
               key={month}
-              aria-label={t('dashboard.chart.bar', { month: formatMonth(month), collected: money(collected), billed: money(billed) })}
+              aria-label={t('dashboard.chart.bar', {
+                month: formatMonth(month),
+                collected: money(collected),
+                billed: money(billed),
+              })}
               onPress={() => onOpen(month)}
               style={styles.month}
             >
@@ -50,7 +54,13 @@ export function SixMonthBars({ bars, onOpen }: Props): ReactElement {
                 {formatCompactMoney(collected, currency)}
               </AppText>
               <Svg width={BILLED_WIDTH} height={height}>
-                <Rect y={height - Math.max(2, heightOf(billed))} width={BILLED_WIDTH} height={HEIGHT * 2} rx={8} fill={FILLS.billed} />
+                <Rect
+                  y={height - Math.max(2, heightOf(billed))}
+                  width={BILLED_WIDTH}
+                  height={HEIGHT * 2}
+                  rx={8}
+                  fill={FILLS.billed}
+                />
                 <Rect
                   x={(BILLED_WIDTH - COLLECTED_WIDTH) / 2}
                   y={height - heightOf(collected)}

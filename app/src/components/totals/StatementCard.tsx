@@ -17,7 +17,13 @@ const MOVEMENTS = [
   ['refunded', '+'],
 ] as const;
 
-export function StatementCard({ month, statement }: { month: Month; statement: Statement }): ReactElement {
+export function StatementCard({
+  month,
+  statement,
+}: {
+  month: Month;
+  statement: Statement;
+}): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const { name } = useMembership().institute;
@@ -25,7 +31,10 @@ export function StatementCard({ month, statement }: { month: Month; statement: S
   const lines: PrintedLine[] = [
     [t('dashboard.statement.owedAtStart'), money(statement.owedAtStart)],
     ...MOVEMENTS.filter(([key]) => key !== 'broughtIn' || statement.broughtIn > 0).map(
-      ([key, sign]): PrintedLine => [t(`dashboard.statement.${key}`), `${sign} ${money(statement[key])}`],
+      ([key, sign]): PrintedLine => [
+        t(`dashboard.statement.${key}`),
+        `${sign} ${money(statement[key])}`,
+      ],
     ),
   ];
   const end: PrintedLine = [t('dashboard.statement.owedAtEnd'), money(statement.owedAtEnd)];
@@ -45,7 +54,12 @@ export function StatementCard({ month, statement }: { month: Month; statement: S
       <KeyValue strong label={end[0]} value={end[1]} />
       <AppText variant="hint">{t('dashboard.statement.hint')}</AppText>
       <Row equal>
-        <Button small variant="soft" label={t('dashboard.statement.csv')} onPress={() => exportCsv({ report: 'statement', suffix: month, query: { month } })} />
+        <Button
+          small
+          variant="soft"
+          label={t('dashboard.statement.csv')}
+          onPress={() => exportCsv({ report: 'statement', suffix: month, query: { month } })}
+        />
         <Button small variant="soft" label={t('dashboard.statement.pdf')} onPress={sharePdf} />
       </Row>
     </Card>

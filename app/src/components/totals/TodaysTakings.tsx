@@ -18,21 +18,34 @@ export function TodaysTakings({ figures }: { figures: Dashboard }): ReactElement
         title={t('dashboard.takings.title')}
         icon="cash-outline"
         tone="success"
-        action={hasAny ? { onPress: () => go.to('Dues', { filter: 'collected', day: today }) } : undefined}
+        action={
+          hasAny ? { onPress: () => go.to('Dues', { filter: 'collected', day: today }) } : undefined
+        }
       />
       <Card>
         {takingsToday.map(({ method, amount, count }) => (
-          <KeyValue key={method} label={t(`payments.methods.${method}`)} hint={t('dashboard.payments', { count })} value={money(amount)} />
+          <KeyValue
+            key={method}
+            label={t(`payments.methods.${method}`)}
+            hint={t('dashboard.payments', { count })}
+            value={money(amount)}
+          />
         ))}
         {hasAny ? (
           <>
             <Divider />
-            <KeyValue strong label={t('dashboard.total')} value={money(sumOf(takingsToday, ({ amount }) => amount))} />
+            <KeyValue
+              strong
+              label={t('dashboard.total')}
+              value={money(sumOf(takingsToday, ({ amount }) => amount))}
+            />
           </>
         ) : (
           <AppText tone="muted">{t('dashboard.takings.empty')}</AppText>
         )}
-        {refundedToday > 0 ? <KeyValue label={t('dashboard.refunded')} tone="danger" value={money(refundedToday)} /> : null}
+        {refundedToday > 0 ? (
+          <KeyValue label={t('dashboard.refunded')} tone="danger" value={money(refundedToday)} />
+        ) : null}
       </Card>
     </>
   );

@@ -10,13 +10,20 @@ interface Props {
   /** Called with the trimmed text once typing pauses. Pass a stable function, such as a state setter. */
   onSearch: (text: string) => void;
   autoFocus?: boolean;
+  /** The search in force, where something else can drop it. The box then empties too. */
+  value?: string;
 }
 
 const PAUSE_MS = 200;
 
-export function SearchBox({ label, onSearch, autoFocus }: Props): ReactElement {
+export function SearchBox({ label, onSearch, autoFocus, value }: Props): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(value ?? '');
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    if (!value) setText('');
+  }
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
 
   function type(typed: string): void {

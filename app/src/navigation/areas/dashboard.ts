@@ -15,7 +15,11 @@ export type DashboardParams = {
 
 export const dashboardScreens: ScreenTable<DashboardParams> = {
   Home: { component: HomePage, path: '', need: 'payments' },
-  MonthSummary: { component: MonthSummaryPage, path: 'months/:month', need: ['reports', 'payments'] },
+  MonthSummary: {
+    component: MonthSummaryPage,
+    path: 'months/:month',
+    need: ['reports', 'payments'],
+  },
   Dues: { component: DuesPage, path: 'dues', need: 'payments' },
   Reports: { component: ReportsPage, path: 'reports', need: ['reports', 'payments'] },
 };

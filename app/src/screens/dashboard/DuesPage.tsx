@@ -34,7 +34,11 @@ export function DuesPage(): ReactElement {
     onPress: () =>
       exportCsv(
         showsPayments
-          ? { report: 'payments', suffix: choices.payments.day ?? choices.payments.month ?? today, query: choices.payments }
+          ? {
+              report: 'payments',
+              suffix: choices.payments.day ?? choices.payments.month ?? today,
+              query: choices.payments,
+            }
           : { report: 'dues', suffix: today, query: choices.dues },
       ),
   };
@@ -44,7 +48,9 @@ export function DuesPage(): ReactElement {
   };
   const frame = {
     title: t('dashboard.list.title'),
-    headerContent: <SearchBox label={t('dashboard.list.search')} value={choices.dues.search} onSearch={search} />,
+    headerContent: (
+      <SearchBox label={t('dashboard.list.search')} value={choices.dues.search} onSearch={search} />
+    ),
     listHeader: (
       <>
         <ChipBar
@@ -58,8 +64,7 @@ export function DuesPage(): ReactElement {
           <ListTotal
             total={whole.total}
             caption={`${t(`dashboard.filters.${view}`)} · ${t(showsPayments ? 'dashboard.payments' : 'dashboard.dues', { count: whole.count })}`}
-          >
-          </ListTotal>
+          ></ListTotal>
         ) : null}
       </>
     ),
@@ -92,7 +97,10 @@ export function DuesPage(): ReactElement {
         icon: 'receipt-outline',
         title: t('dashboard.list.emptyTitle'),
         message: t('dashboard.list.empty'),
-        action: can('students') && { label: t('dashboard.setup.student'), onPress: () => go.to('StudentForm') },
+        action: can('students') && {
+          label: t('dashboard.setup.student'),
+          onPress: () => go.to('StudentForm'),
+        },
         ...noMatch,
       }}
     />

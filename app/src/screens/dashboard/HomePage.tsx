@@ -26,7 +26,9 @@ export function HomePage(): ReactElement {
   const query = useDashboard(month);
   const show = (picked: Month): void => setOtherMonth(picked === thisMonth ? null : picked);
   const openMonth = (picked: Month): void =>
-    canReport ? go.to('MonthSummary', { month: picked }) : go.to('Dues', { filter: 'collected', month: picked });
+    canReport
+      ? go.to('MonthSummary', { month: picked })
+      : go.to('Dues', { filter: 'collected', month: picked });
 
   return (
     <Page
@@ -35,15 +37,28 @@ export function HomePage(): ReactElement {
       query={query}
       shape="figures"
       actions={[
-        otherMonth !== null && { icon: 'today-outline', label: t('dashboard.backToThisMonth'), onPress: () => show(thisMonth) },
-        canReport && { icon: 'pie-chart-outline', label: t('dashboard.month.title'), onPress: () => openMonth(month) },
+        otherMonth !== null && {
+          icon: 'today-outline',
+          label: t('dashboard.backToThisMonth'),
+          onPress: () => show(thisMonth),
+        },
+        canReport && {
+          icon: 'pie-chart-outline',
+          label: t('dashboard.month.title'),
+          onPress: () => openMonth(month),
+        },
       ]}
       headerContent={
         <>
           <MonthSwitcher onDark month={month} onChange={show} />
           <MonthProgress month={month} figures={query.data} />
           {query.data?.setup.hasStudent === false ? null : (
-            <RowCard icon="add" title={t('dashboard.recordPayment')} subtitle={t('dashboard.recordPaymentHint')} onPress={() => go.to('PickPayer')} />
+            <RowCard
+              icon="add"
+              title={t('dashboard.recordPayment')}
+              subtitle={t('dashboard.recordPaymentHint')}
+              onPress={() => go.to('PickPayer')}
+            />
           )}
         </>
       }

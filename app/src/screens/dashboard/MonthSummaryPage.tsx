@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { MonthsAhead } from '../../components/totals/MonthsAhead';
 import { Proportions, type Part } from '../../components/totals/Proportions';
 import { StatementCard } from '../../components/totals/StatementCard';
-import { AppText, Card, FigureCard, FigureGrid, MonthSwitcher, Page, SectionHeading } from '../../components/ui';
+import {
+  AppText,
+  Card,
+  FigureCard,
+  FigureGrid,
+  MonthSwitcher,
+  Page,
+  SectionHeading,
+} from '../../components/ui';
 import { useMoney } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { useMonthSummary } from '../../hooks/useTotals';
@@ -21,7 +29,10 @@ function Breakdowns({ summary }: { summary: MonthSummary }): ReactElement[] {
     label: t(`dashboard.month.${key}`),
     amount: summary.split[key],
   }));
-  const methods = summary.byMethod.map(({ method, amount }) => ({ label: t(`payments.methods.${method}`), amount }));
+  const methods = summary.byMethod.map(({ method, amount }) => ({
+    label: t(`payments.methods.${method}`),
+    amount,
+  }));
   const sections = [
     ['split', 'pie-chart-outline', split],
     ['byBatch', 'albums-outline', partsOf(summary.byBatch, t('dashboard.month.noBatch'))],
@@ -48,7 +59,13 @@ export function MonthSummaryPage(): ReactElement {
       title={t('dashboard.month.title')}
       query={useMonthSummary(month)}
       shape="figures"
-      headerContent={<MonthSwitcher onDark month={month} onChange={(picked) => go.setParams({ month: picked })} />}
+      headerContent={
+        <MonthSwitcher
+          onDark
+          month={month}
+          onChange={(picked) => go.setParams({ month: picked })}
+        />
+      }
     >
       {(summary) => (
         <>
@@ -72,7 +89,9 @@ export function MonthSummaryPage(): ReactElement {
             <Breakdowns summary={summary} />
           ) : (
             <Card>
-              <AppText tone="muted">{t('dashboard.month.empty', { month: formatMonth(month) })}</AppText>
+              <AppText tone="muted">
+                {t('dashboard.month.empty', { month: formatMonth(month) })}
+              </AppText>
             </Card>
           )}
           <SectionHeading title={t('dashboard.statement.title')} icon="document-text-outline" />
@@ -86,12 +105,18 @@ export function MonthSummaryPage(): ReactElement {
           <Proportions
             tone="danger"
             parts={summary.overdueByAge.map(({ fromDays, toDays, amount, count }) => ({
-              label: toDays ? t('dashboard.month.ageBand', { from: fromDays, to: toDays }) : t('dashboard.month.oldestBand', { days: fromDays - 1 }),
+              label: toDays
+                ? t('dashboard.month.ageBand', { from: fromDays, to: toDays })
+                : t('dashboard.month.oldestBand', { days: fromDays - 1 }),
               hint: t('dashboard.dues', { count }),
               amount,
             }))}
           />
-          <SectionHeading title={t('dashboard.month.ahead')} icon="trending-up-outline" tone="violet" />
+          <SectionHeading
+            title={t('dashboard.month.ahead')}
+            icon="trending-up-outline"
+            tone="violet"
+          />
           <MonthsAhead />
         </>
       )}

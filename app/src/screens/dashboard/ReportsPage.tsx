@@ -4,7 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListTotal } from '../../components/totals/ListTotal';
 import { Proportions } from '../../components/totals/Proportions';
-import { BlankSlate, Button, ChipBar, ListPage, MonthSwitcher, Page, QueryView, RowCard, SegmentedSwitch } from '../../components/ui';
+import {
+  BlankSlate,
+  Button,
+  ChipBar,
+  ListPage,
+  MonthSwitcher,
+  Page,
+  QueryView,
+  RowCard,
+  SegmentedSwitch,
+} from '../../components/ui';
 import { useMoney } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { useCsvExport, useDefaulters, useRevenue } from '../../hooks/useTotals';
@@ -21,7 +31,15 @@ interface Frame {
 function ExportButton(request: CsvRequest): ReactElement {
   const { t } = useTranslation();
   const exportCsv = useCsvExport();
-  return <Button small variant="soft" icon="share-outline" label={t('dashboard.exportCsv')} onPress={() => exportCsv(request)} />;
+  return (
+    <Button
+      small
+      variant="soft"
+      icon="share-outline"
+      label={t('dashboard.exportCsv')}
+      onPress={() => exportCsv(request)}
+    />
+  );
 }
 
 function RevenueReport(frame: Frame): ReactElement {
@@ -38,7 +56,10 @@ function RevenueReport(frame: Frame): ReactElement {
       <MonthSwitcher month={month} onChange={setMonth} max={thisMonth} />
       <ChipBar
         label={t('dashboard.reports.revenue')}
-        options={REVENUE_VIEWS.map((value) => ({ value, label: t(`dashboard.reports.views.${value}`) }))}
+        options={REVENUE_VIEWS.map((value) => ({
+          value,
+          label: t(`dashboard.reports.views.${value}`),
+        }))}
         value={by}
         onChange={setBy}
       />
@@ -53,16 +74,28 @@ function RevenueReport(frame: Frame): ReactElement {
             />
           ) : (
             <>
-              <ListTotal total={total} caption={by === 'month' ? t('dashboard.reports.twelveMonths', words) : words.month}>
+              <ListTotal
+                total={total}
+                caption={by === 'month' ? t('dashboard.reports.twelveMonths', words) : words.month}
+              >
                 <ExportButton report="revenue" suffix={`by-${by}-${month}`} query={{ by, month }} />
               </ListTotal>
-              <Proportions parts={rows.map(({ name, amount }) => ({ label: name ?? t('dashboard.month.noBatch'), amount }))} />
+              <Proportions
+                parts={rows.map(({ name, amount }) => ({
+                  label: name ?? t('dashboard.month.noBatch'),
+                  amount,
+                }))}
+              />
               <Button
                 variant="outline"
                 label={t('dashboard.reports.exportPayments', words)}
                 onPress={() => exportCsv({ report: 'payments', suffix: month, query: { month } })}
               />
-              <Button variant="text" label={t('dashboard.reports.seePayments', words)} onPress={() => go.to('Dues', { filter: 'collected', month })} />
+              <Button
+                variant="text"
+                label={t('dashboard.reports.seePayments', words)}
+                onPress={() => go.to('Dues', { filter: 'collected', month })}
+              />
             </>
           )
         }

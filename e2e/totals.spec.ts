@@ -1,0 +1,115 @@
+import { readFile } from 'node:fs/promises';
+import { checkScreen, expect, signIn, test } from './support';
+
+const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
+const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+
+/** On 3 April: Asha owes 600 of March, Bela has paid ahead, and Charu owes both months. */
+async function runMarch(owner, demo) {
+  const plan = await owner.addPlan();
+  const asha = await owner.addStudent(plan.id);
+  const bela = await owner.addStudent(plan.id, { name: 'Bela Nair' });
+  await owner.addStudent(plan.id, { name: 'Charulata Venkataraghavan' });
+  await owner.pay(asha.id, 100_000, '2027-03-01');
+  await demo.moveClock('2027-04-03 10:00');
+  await owner.pay(bela.id, 400_000, '2027-04-03');
+}
+
+test('a new institute sees zeros and its first steps', async ({ page, owner }) => {
+  await signIn(page, owner);
+  await expect(button(page, /^Collected, ₹0/)).toBeVisible();
+  await expect(button(page, /^Add your first batch/)).toBeVisible();
+  await checkScreen(page, 'home-empty');
+  for (const [path, words] of [
+    ['/dues', 'No dues here'],
+    ['/months/2027-03', 'Nothing was collected in March 2027.'],
+    ['/reports', 'No revenue yet'],
+  ]) {
+    await page.goto(path);
+    await expect(text(page, words)).toBeVisible();
+    await checkScreen(page, `${path.split('/')[1]}-empty`);
+  }
+});
+
+test('each card opens a list with the same total', async ({ page, owner, demo }) => {
+  await runMarch(owner, demo);
+  await signIn(page, owner);
+  await expect(text(page, '1 of 3 students have paid')).toBeVisible();
+  await checkScreen(page, 'home', { allSizes: true });
+  await text(page, "Today's takings").scrollIntoViewIfNeeded();
+  await checkScreen(page, 'home-end');
+  await text(page, 'Last 6 months').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'home-chart');
+  for (const [card, amount, count] of [
+    ['Collected', '₹4,000', '1 payment'],
+    ['Pending', '₹3,000', '2 dues'],
+    ['Overdue', '₹2,200', '2 dues'],
+    ['Next 7 days', '₹3,000', '2 dues'],
+  ]) {
+    await button(page, `${card}, ${amount}, ${count}`).click();
+    await expect(
+      page.getByRole('heading', { name: `${amount}, ${card} · ${count}` }),
+    ).toBeVisible();
+    await checkScreen(page, `dues-${card}`, { allSizes: card === 'Overdue' });
+    await page.getByRole('searchbox').fill('nobody');
+    await expect(button(page, 'Clear filters')).toBeVisible();
+    await page.getByRole('tab', { name: 'Home' }).click();
+  }
+});
+
+test('a bar opens its month, whose statement reconciles', async ({ page, owner, demo }) => {
+  await runMarch(owner, demo);
+  await signIn(page, owner);
+  await button(page, 'April 2027: ₹4,000 collected, ₹4,500 billed').click();
+  await expect(text(page, 'Old arrears')).toBeVisible();
+  await checkScreen(page, 'month');
+  const download = page.waitForEvent('download');
+  await button(page, 'Share CSV').click();
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toContain('Owed at the start,3800');
+  expect(csv).toContain('Owed at the end,4300');
+  await checkScreen(page, 'month-statement');
+});
+
+test('the exported revenue matches the payments shown', async ({ page, owner, demo }) => {
+  await runMarch(owner, demo);
+  await signIn(page, owner, '/reports');
+  await expect(page.getByRole('heading', { name: /^₹5,000/ })).toBeVisible();
+  await checkScreen(page, 'reports');
+  await page.getByRole('tab', { name: 'Defaulters' }).click();
+  await expect(page.getByRole('heading', { name: '₹2,200, 2 students' })).toBeVisible();
+  await checkScreen(page, 'defaulters');
+  await page.getByRole('tab', { name: 'Revenue' }).click();
+  const download = page.waitForEvent('download');
+  await button(page, 'Export payments of April 2027').click();
+  const [header, ...rows] = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
+  expect(header).toMatch(/^\uFEFFDate,/);
+  expect(rows).toEqual([expect.stringMatching(/^2027-04-03,.*,Bela Nair,4000,Cash,/)]);
+  await button(page, 'See payments of April 2027').click();
+  await expect(button(page, /^Bela Nair, 3 Apr.*₹4,000, Cash/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: '₹4,000, Collected · 1 payment' })).toBeVisible();
+});
+
+test('seven-digit totals fit a small phone', async ({ page, owner }) => {
+  const plan = await owner.addPlan({ amount: 987_654_300 });
+  await owner.pay((await owner.addStudent(plan.id)).id, 456_789_100, '2027-03-01');
+  await page.setViewportSize({ width: 320, height: 1100 });
+  await signIn(page, owner);
+  const figure = button(page, /^Collected/).getByText('₹45,67,891');
+  await expect(figure).toBeVisible();
+  expect(await figure.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+  await checkScreen(page, 'home-large');
+});
+
+test('a failed load never shows 0', async ({ page, owner }) => {
+  await page.route(/\/api\/.*\/(dashboard|dues|reports)/, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await signIn(page, owner);
+  for (const path of ['/', '/dues', '/months/2027-03', '/reports']) {
+    await page.goto(path);
+    await expect(text(page, 'Could not load this')).toBeVisible();
+    await expect(page.getByText('₹')).toHaveCount(0);
+    await checkScreen(page, `${path.split('/')[1] || 'home'}-failing`);
+  }
+});
