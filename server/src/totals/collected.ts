@@ -1,6 +1,6 @@
 // Which payments count as collected, for cards, lists and files alike.
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { groupBy, sortBy } from 'lodash-es';
+import { groupBy, keyBy } from 'lodash-es';
 import type { PageQuery } from '@fees/core/api/common';
 import type { ListedPayment, PaymentFilter, PaymentList } from '@fees/core/api/dueList';
 import type { MethodShare } from '@fees/core/api/totals';
@@ -54,11 +54,14 @@ function filteredPayments(
   return payments;
 }
 
+/** What a file shows of a payment. */
+export type PaymentLine = Pick<ListedPayment, 'id' | 'paidOn' | 'receiptNumber' | 'studentName' | 'amount' | 'method' | 'reference' | 'allocations'>;
+
 /** Oldest first. */
-async function describePayments(scope: Scope, payments: PaymentsQuery): Promise<ListedPayment[]> {
+async function linesOf(payments: PaymentsQuery): Promise<PaymentLine[]> {
   const rows = await payments
     .innerJoin('students', 'students.id', 'payments.studentId')
-    .selectAll('payments')
+    .select(['payments.id', 'paidOn', 'receiptNumber', 'amount', 'method', 'reference'])
     .select('students.name as studentName')
     .orderBy('payments.paidOn')
     .orderBy('payments.createdAt')
@@ -67,14 +70,15 @@ async function describePayments(scope: Scope, payments: PaymentsQuery): Promise<
   const allocations = await payments
     .innerJoin('allocations', 'allocations.paymentId', 'payments.id')
     .innerJoin('dues', 'dues.id', 'allocations.dueId')
-    .select(['paymentId', 'allocations.dueId', 'allocations.amount', 'periodLabel', 'dueDate'])
+    .select(['paymentId', 'allocations.dueId', 'allocations.amount', 'periodLabel'])
+    .orderBy('dueDate')
     .execute();
-  const byPayment = groupBy(sortBy(allocations, 'dueDate'), 'paymentId');
+  const byPayment = groupBy(allocations, ({ paymentId }) => paymentId);
   return rows.map((row) => Object.assign(row, { allocations: byPayment[row.id] ?? [] }));
 }
 
-export const everyPayment = (scope: Scope, filter: PaymentFilter): Promise<ListedPayment[]> =>
-  describePayments(scope, filteredPayments(scope, filter));
+export const everyPayment = (scope: Scope, filter: PaymentFilter): Promise<PaymentLine[]> =>
+  linesOf(filteredPayments(scope, filter));
 
 export async function listPayments(
   scope: Scope,
@@ -82,7 +86,7 @@ export async function listPayments(
 ): Promise<PaymentList> {
   const payments = filteredPayments(scope, query);
   const { items, nextCursor } = await fetchPage(
-    payments.select(['id', 'paidOn', 'createdAt']),
+    payments.select(['id', 'paidOn', 'createdAt', 'studentId', 'dueId', 'recordedBy', 'voidedAt']),
     query,
     {
       by: ['paidOn', 'createdAt', 'id'],
@@ -92,8 +96,9 @@ export async function listPayments(
   );
   const ids = items.map(({ id }) => id);
   const shown = scope.db.selectFrom('payments').where(isAmong(scope.db, 'payments.id', ids));
+  const lines = keyBy(await linesOf(shown), 'id');
   return {
-    items: (await describePayments(scope, shown)).reverse(),
+    items: items.map((row) => ({ ...row, ...(lines[row.id] as PaymentLine) })),
     nextCursor,
     ...(await tally(payments, PAID)),
   };

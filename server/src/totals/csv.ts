@@ -1,9 +1,10 @@
 import type { FastifyReply } from 'fastify';
 import { capitalize } from 'lodash-es';
 import Papa from 'papaparse';
-import type { ListedDue, ListedPayment } from '@fees/core/api/dueList';
+import type { ListedDue } from '@fees/core/api/dueList';
 import type { Defaulter, Share, Statement } from '@fees/core/api/totals';
 import { MINOR_PER_UNIT, sumOf, type Money } from '@fees/core/money';
+import type { PaymentLine } from './collected';
 import { METHOD_NAMES } from './reports';
 
 type Columns<Row> = Record<string, (row: Row) => string | number>;
@@ -28,13 +29,13 @@ export function csvFile<Row>(
   return `${BYTE_ORDER_MARK}${Papa.unparse(lines, { escapeFormulae: NEEDS_QUOTE_MARK })}`;
 }
 
-function paidFor({ amount, allocations }: ListedPayment): string {
+function paidFor({ amount, allocations }: PaymentLine): string {
   const labels = allocations.map(({ periodLabel }) => periodLabel);
   const hasAdvance = amount > sumOf(allocations, (part) => part.amount);
   return [...labels, ...(hasAdvance ? ['Advance'] : [])].join(' / ');
 }
 
-export const PAYMENT_COLUMNS: Columns<ListedPayment> = {
+export const PAYMENT_COLUMNS: Columns<PaymentLine> = {
   Date: (payment) => payment.paidOn,
   Receipt: (payment) => payment.receiptNumber,
   Student: (payment) => payment.studentName,

@@ -59,6 +59,8 @@ const SETTLED_FIGURES: Partial<Record<DueFilterName, RawBuilder<Money>>> = {
   all: sql`"dues"."amount" + "dues"."lateFeeApplied"`,
 };
 
+export const isOwedFilter = (name: DueFilterName): boolean => !(name in SETTLED_FIGURES);
+
 /** The amount that a filter adds up. */
 export const figureOf = (name: DueFilterName): RawBuilder<Money> =>
   SETTLED_FIGURES[name] ?? UNSETTLED;

@@ -2,16 +2,17 @@ import { sql, type Expression } from 'kysely';
 import { keyBy, sortBy } from 'lodash-es';
 import type { DueFilter, DueList, DueListQuery, DueSort, ListedDue } from '@fees/core/api/dueList';
 import { daysBetween } from '@fees/core/calendar';
+import { dueStatus, isUpcoming } from '@fees/core/ledger/status';
 import type { Money } from '@fees/core/money';
 import { isAmong } from '../db/dialect';
 import { fetchPage } from '../db/paging';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
-import { dueView } from '../ledger/views';
 import {
   DUE_DATE,
   figureOf,
   filteredDues,
+  isOwedFilter,
   PAY_BY,
   tallyDues,
   UNSETTLED,
@@ -25,10 +26,11 @@ async function describeDues(
 ): Promise<ListedDue[]> {
   const rows = await dues
     .innerJoin('students', 'students.id', 'dues.studentId')
-    .selectAll('dues')
+    .select(['dues.id', 'studentId', 'kind', 'feePlanId', 'periodLabel', 'dueDate', 'payBy'])
+.select(['amount', 'lateFeeApplied', 'paidAmount', 'unsettled', 'waivedOn'])
     .select(['students.name as studentName', sql<Money>`${figure}`.as('figure')])
     .execute();
-  return rows.map((row) => dueView(row, scope.today));
+  return rows.map((row) => Object.assign(row, { status: dueStatus(row, scope.today), upcoming: isUpcoming(row, scope.today) }));
 }
 
 /** Rows are picked by their keys first, so that only those shown are read in full. */
@@ -46,7 +48,8 @@ async function duesInOrder(
 export async function listDues(scope: Scope, query: DueListQuery): Promise<DueList> {
   const figure = figureOf(query.filter);
   const keys: Record<DueSort, Expression<string | number>> = {
-    date: DUE_DATE,
+    // As an expression, so that SQLite sorts the few open dues instead of walking all by date.
+    date: isOwedFilter(query.filter) ? sql`${DUE_DATE} || ''` : DUE_DATE,
     amount: figure,
     daysLate: PAY_BY,
   };

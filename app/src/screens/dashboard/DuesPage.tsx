@@ -4,7 +4,7 @@ import { CollectedLine } from '../../components/totals/CollectedLine';
 import { DueLine } from '../../components/totals/DueLine';
 import { DuesNarrowing } from '../../components/totals/DuesNarrowing';
 import { ListTotal } from '../../components/totals/ListTotal';
-import { Button, ChipBar, ListPage, Row, SearchBox } from '../../components/ui';
+import { ChipBar, ListPage, SearchBox } from '../../components/ui';
 import { useDuesChoices, type DuesView } from '../../hooks/useDuesChoices';
 import { useCan } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';

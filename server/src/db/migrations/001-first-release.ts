@@ -244,7 +244,7 @@ create table dues (
 );
 create index dues_by_student on dues (studentId, dueDate);
 create index dues_by_date on dues (instituteId, dueDate, amount, kind);
-create index dues_open on dues (instituteId, payBy, dueDate, unsettled) where unsettled > 0;
+create index dues_open on dues (instituteId, payBy, dueDate, unsettled, id) where unsettled > 0;
 create index dues_late on dues (instituteId, lateFeeOn, lateFeeApplied, lateFeeWaived, lateFeeWaivedOn) where lateFeeOn is not null;
 create index dues_waived on dues (instituteId, waivedOn, dueDate, waivedAmount) where waivedOn is not null;
 
