@@ -55,7 +55,17 @@ function filteredPayments(
 }
 
 /** What a file shows of a payment. */
-export type PaymentLine = Pick<ListedPayment, 'id' | 'paidOn' | 'receiptNumber' | 'studentName' | 'amount' | 'method' | 'reference' | 'allocations'>;
+export type PaymentLine = Pick<
+  ListedPayment,
+  | 'id'
+  | 'paidOn'
+  | 'receiptNumber'
+  | 'studentName'
+  | 'amount'
+  | 'method'
+  | 'reference'
+  | 'allocations'
+>;
 
 /** Oldest first. */
 async function linesOf(payments: PaymentsQuery): Promise<PaymentLine[]> {

@@ -27,10 +27,15 @@ async function describeDues(
   const rows = await dues
     .innerJoin('students', 'students.id', 'dues.studentId')
     .select(['dues.id', 'studentId', 'kind', 'feePlanId', 'periodLabel', 'dueDate', 'payBy'])
-.select(['amount', 'lateFeeApplied', 'paidAmount', 'unsettled', 'waivedOn'])
+    .select(['amount', 'lateFeeApplied', 'paidAmount', 'unsettled', 'waivedOn'])
     .select(['students.name as studentName', sql<Money>`${figure}`.as('figure')])
     .execute();
-  return rows.map((row) => Object.assign(row, { status: dueStatus(row, scope.today), upcoming: isUpcoming(row, scope.today) }));
+  return rows.map((row) =>
+    Object.assign(row, {
+      status: dueStatus(row, scope.today),
+      upcoming: isUpcoming(row, scope.today),
+    }),
+  );
 }
 
 /** Rows are picked by their keys first, so that only those shown are read in full. */
