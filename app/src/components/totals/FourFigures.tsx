@@ -34,7 +34,7 @@ export function FourFigures({ figures }: { figures: Dashboard }): ReactElement {
     const before = addMonths(month, -1);
     const sameDay = earlier(dayIn(before, dayNumber(today)), lastDay(before));
     const when = isRunning
-      ? t('dashboard.cards.byDay', { day: formatShortDay(sameDay) })
+      ? t('dashboard.cards.byDay', { day: formatShortDay(sameDay).replace(' ', '\u00A0') })
       : monthName(before);
     if (collected === collectedBefore) return t('dashboard.cards.same', { when });
     const amount = money(Math.abs(collected - collectedBefore));

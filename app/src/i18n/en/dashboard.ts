@@ -68,7 +68,7 @@ export const dashboard = {
   takings: { title: "Today's takings", empty: 'No payments yet today.' },
   list: {
     title: 'Dues',
-    search: 'Search by student, payer or phone',
+    search: 'Search name or phone',
     show: 'Show',
     payBy: 'Pay by {{day}}',
     dueToday: 'Due today',

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CollectedLine } from '../../components/totals/CollectedLine';
 import { DueLine } from '../../components/totals/DueLine';
@@ -11,8 +11,17 @@ import { useToday } from '../../hooks/useToday';
 import { useCanReport, useCollected, useCsvExport, useDueList } from '../../hooks/useTotals';
 import { useGo } from '../../navigation/useGo';
 
-const OWED_VIEWS: DuesView[] = ['toCollect', 'overdue', 'pending', 'next7Days', 'partial'];
-const VIEWS: DuesView[] = [...OWED_VIEWS, 'collected', 'paid', 'waived', 'all'];
+const VIEWS: DuesView[] = [
+  'toCollect',
+  'overdue',
+  'collected',
+  'pending',
+  'next7Days',
+  'partial',
+  'paid',
+  'waived',
+  'all',
+];
 
 export function DuesPage(): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +56,7 @@ export function DuesPage(): ReactElement {
     action: { label: t('dashboard.list.clear'), onPress: choices.clear },
   };
   const frame = {
-    title: t('dashboard.list.title'),
+    title: t(showsPayments ? 'dashboard.filters.collected' : 'dashboard.list.title'),
     headerContent: (
       <SearchBox label={t('dashboard.list.search')} value={choices.dues.search} onSearch={search} />
     ),
@@ -64,7 +73,7 @@ export function DuesPage(): ReactElement {
           <ListTotal
             total={whole.total}
             caption={`${t(`dashboard.filters.${view}`)} · ${t(showsPayments ? 'dashboard.payments' : 'dashboard.dues', { count: whole.count })}`}
-          ></ListTotal>
+          />
         ) : null}
       </>
     ),

@@ -80,12 +80,6 @@ function RevenueReport(frame: Frame): ReactElement {
               >
                 <ExportButton report="revenue" suffix={`by-${by}-${month}`} query={{ by, month }} />
               </ListTotal>
-              <Proportions
-                parts={rows.map(({ name, amount }) => ({
-                  label: name ?? t('dashboard.month.noBatch'),
-                  amount,
-                }))}
-              />
               <Button
                 variant="outline"
                 label={t('dashboard.reports.exportPayments', words)}
@@ -95,6 +89,12 @@ function RevenueReport(frame: Frame): ReactElement {
                 variant="text"
                 label={t('dashboard.reports.seePayments', words)}
                 onPress={() => go.to('Dues', { filter: 'collected', month })}
+              />
+              <Proportions
+                parts={rows.map(({ name, amount }) => ({
+                  label: name ?? t('dashboard.month.noBatch'),
+                  amount,
+                }))}
               />
             </>
           )

@@ -41,7 +41,7 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 describe('the Dashboard', () => {
   it('leads from each figure to what is behind it', async () => {
     const { moves } = await renderScreen(HomePage, { routes: { 'GET I/dashboard': figures } });
-    await press(/^Collected, ₹1,000, 1 payment\s₹700 more than by 1 Feb/);
+    await press(/^Collected, ₹1,000, 1 payment\s₹700 more than by 1\sFeb/);
     await press(/^Overdue, ₹600, 1 due\s₹600 older/);
     await press('March 2027: ₹1,000 collected, ₹1,500 billed');
     await press('Record payment: Asha Rao, February 2027');
