@@ -77,9 +77,9 @@ test('Delete my data waits 7 days, and can be cancelled until then', async ({
   await requestDeletion('sample classes ');
   await expect(button(page, 'Cancel deletion')).toBeVisible();
   await button(page, 'Back').click();
-  await tab(page, 'Home').click();
+  await tab(page, 'More').click();
   await expect(button(page, 'Cancel deletion')).toBeVisible();
-  await checkScreen(page, 'deletion-on-home');
+  await checkScreen(page, 'deletion-on-more');
   await demo.moveClock('2027-03-17 08:00');
   await page.reload();
   await expect(field(page, 'Mobile number')).toBeVisible();
