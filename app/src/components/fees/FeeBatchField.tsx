@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { readAllPages, useInstituteQuery } from '../../hooks/useInstituteData';
+import { useBatches } from '../../hooks/useBatches';
 import { SelectField } from '../ui';
 import type { FieldProps } from '../ui/fields/FieldFrame';
 
@@ -9,10 +9,7 @@ export function FeeBatchField<Values extends FieldValues>(
   field: Pick<FieldProps<Values>, 'form' | 'name'>,
 ): ReactElement | null {
   const { t } = useTranslation();
-  const batches =
-    useInstituteQuery(['batchNames'], (api) =>
-      readAllPages<{ id: string; name: string }>(api, '/batches'),
-    ).data ?? [];
+  const batches = useBatches().data ?? [];
   if (batches.length === 0) return null;
   return (
     <SelectField
