@@ -7,7 +7,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { DueFilter, DueFilterName } from '@fees/core/api/dueList';
-import { addDays, lastDay, monthOf, type Day, type Month } from '@fees/core/calendar';
+import { addDays, monthOf, type Day, type Month } from '@fees/core/calendar';
 import type { Money } from '@fees/core/money';
 import { contains } from '../db/dialect';
 import type { Tables } from '../db/schema';
@@ -27,7 +27,9 @@ const isLate = (today: Day): Condition => sql`${PAY_BY} < ${today}`;
 
 /** The running month also takes in last month's joiner, who may still have days left to pay. */
 function isAwaited(today: Day, month: Month = monthOf(today)): Condition {
-  const dated = month === monthOf(today) ? sql`${DUE_DATE} <= ${lastDay(month)}` : datedIn(month);
+  // By month, since a bound on the date itself would have SQLite walk every earlier due.
+  const begun = sql`substr(${DUE_DATE}, 1, 7) <= ${month}`;
+  const dated = month === monthOf(today) ? begun : datedIn(month);
   return sql`${PAY_BY} >= ${today} and ${dated}`;
 }
 
