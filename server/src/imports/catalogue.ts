@@ -20,7 +20,7 @@ export const nameKey = (name: string): string =>
   name
     .normalize()
     .toLowerCase()
-    .replace(/[\s.]+/g, '');
+    .replace(/[\s.'’]+/g, '');
 
 /** The institute's batches and fee plans, and those that the rows read so far would add. */
 export class Catalogue {

@@ -11,6 +11,8 @@ interface Marks {
   batches: string[];
 }
 
+type Known<Found> = Marks & { found: Found };
+
 function isSame(a: Marks, b: Marks): boolean {
   if (a.phone && b.phone) return a.phone === b.phone;
   if (a.payer && b.payer) return a.payer === b.payer;
@@ -30,21 +32,28 @@ const marksOf = (person: Person, batches: readonly string[]): Marks => ({
 
 /** Finds a student again by name, then by phone, else payer, else batch. Siblings differ by name. */
 export class People<Found> {
-  private readonly byName = new Map<string, (Marks & { found: Found })[]>();
+  /** By name, then by phone, which may be empty. */
+  private readonly known = new Map<string, Map<string, Known<Found>[]>>();
 
   add(person: Person, batches: readonly string[], found: Found): void {
-    const namesakes = this.byName.get(nameKey(person.name)) ?? [];
-    namesakes.push({ ...marksOf(person, batches), found });
-    this.byName.set(nameKey(person.name), namesakes);
+    const marks = marksOf(person, batches);
+    const byPhone = this.known.get(nameKey(person.name)) ?? new Map<string, Known<Found>[]>();
+    byPhone.set(marks.phone, [...(byPhone.get(marks.phone) ?? []), { ...marks, found }]);
+    this.known.set(nameKey(person.name), byPhone);
   }
 
   hasName(name: string): boolean {
-    return this.byName.has(nameKey(name));
+    return this.known.has(nameKey(name));
   }
 
   find({ student }: Entry): Found | undefined {
     const marks = marksOf(student, [student.batch]);
-    return this.byName.get(nameKey(student.name))?.find((other) => isSame(marks, other))?.found;
+    const byPhone = this.known.get(nameKey(student.name));
+    if (!byPhone) return undefined;
+    const groups = marks.phone
+      ? [byPhone.get(marks.phone), byPhone.get('')]
+      : [...byPhone.values()];
+    return groups.flatMap((group) => group ?? []).find((other) => isSame(marks, other))?.found;
   }
 }
 

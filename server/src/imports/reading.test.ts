@@ -208,6 +208,13 @@ test('the owner corrects the columns, also of rows with no headings', async () =
   expect(asha).toMatchObject({ openingBalance: 0, batch: '', notes: 'Class 9' });
 });
 
+test('a broken formula is not taken for an empty cell', async () => {
+  const row =
+    '<row r="2"><c r="A2" t="str"><v>Asha</v></c><c r="B2"><v>900</v></c><c r="C2" t="e"><v>#REF!</v></c></row>';
+  const preview = await previewOf(owner, workbook({ A: [['Name', 'Fee', 'Balance']] }, row));
+  expect(blockers(preview)).toEqual([expect.stringMatching(/^2: The balance "#REF!"/)]);
+});
+
 test('the owner picks a sheet', async () => {
   const file = workbook({ Morning: [HEADINGS, ROWS[0]], Evening: [HEADINGS, ROWS[1]] });
   expect(await previewOf(owner, file)).toMatchObject({

@@ -2,9 +2,11 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { maxBy } from 'lodash-es';
 import Papa from 'papaparse';
 import { countKnownHeadings } from './headings';
-import { keepRow, TOP_ROWS, unreadable, type Sheet, type SheetRow } from './sheet';
+import { keepRow, tooManyRows, TOP_ROWS, unreadable, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
+/** Empty ones included, of which a spreadsheet can write many after the last row. */
+const MAX_LINES = 200_000;
 const SAMPLE_LENGTH = 20_000;
 
 /** The one that gives the best row of headings. Papa's own guess is misled by a title. */
@@ -32,6 +34,7 @@ export function readTextFile(bytes: Uint8Array): Sheet {
     newline: '\n',
     step: ({ data, errors }) => {
       line += 1;
+      if (line > MAX_LINES) throw tooManyRows();
       if (errors.length > 0) {
         throw unreadable(`Line ${line} has a quotation mark (") that is not closed. Remove it.`);
       }

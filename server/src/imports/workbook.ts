@@ -1,4 +1,5 @@
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { mapValues } from 'lodash-es';
 import readXlsxFile from 'read-excel-file/universal';
 import { Refusal } from '../http/errors';
 import { keepRow, tooLarge, unreadable, type Sheet, type SheetRow } from './sheet';
@@ -46,6 +47,10 @@ function checkGrids(parts: Unzipped): void {
   }
 }
 
+/** The reader gives a cell such as #REF! as empty, which would pass for a balance of 0. */
+const withErrorsAsText = (part: Uint8Array): Uint8Array =>
+  strToU8(strFromU8(part).replace(/(<(?:\w+:)?c\s[^<>]*?\bt=")e"/g, '$1str"'));
+
 function cellText(cell: unknown): string {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#DATE';
   // A formula's result can have more decimals than the sheet shows. Percentages are below 1.
@@ -58,7 +63,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     const parts = unpack(bytes);
     checkGrids(parts);
     // Packed again without compression, so that the reader sees only what was checked.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer);
+    const sheets = await readXlsxFile(
+      zipSync(mapValues(parts, withErrorsAsText), { level: 0 }).buffer,
+    );
     return sheets.map(({ sheet, data }) => {
       const rows: SheetRow[] = [];
       data.forEach((cells, index) => keepRow(rows, index + 1, cells.map(cellText)));

@@ -9,7 +9,7 @@ import { ImportRows } from './ImportRows';
 
 const NAMES_SHOWN = 12;
 
-function NewNames({ title, names }: { title: string; names: string[] }): ReactElement | null {
+function NameList({ title, names }: { title: string; names: string[] }): ReactElement | null {
   const { t } = useTranslation();
   if (names.length === 0) return null;
   const shown = names.slice(0, NAMES_SHOWN).join(' · ');
@@ -27,8 +27,9 @@ function NewNames({ title, names }: { title: string; names: string[] }): ReactEl
 export function ImportOverview(props: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const { summary, billFrom, newBatches, newPlans, rows } = props.preview;
+  const { summary, billFrom, newBatches, newPlans, rows, columns } = props.preview;
   const { students, skipped, feesRaised, openingBalances } = summary;
+  const unread = columns.filter(({ field, example }) => !field && example);
   const warned = rows.filter((row) => row.problems.length > 0 && !isBlocked(row));
   return (
     <>
@@ -61,8 +62,12 @@ export function ImportOverview(props: ChoiceProps): ReactElement {
             value={money(openingBalances)}
           />
         ) : null}
-        <NewNames title={t('imports.newBatches')} names={newBatches} />
-        <NewNames title={t('imports.newPlans')} names={newPlans.map(({ name }) => name)} />
+        <NameList title={t('imports.newBatches')} names={newBatches} />
+        <NameList title={t('imports.newPlans')} names={newPlans.map(({ name }) => name)} />
+        <NameList
+          title={t('imports.unreadColumns')}
+          names={unread.map(({ heading, example }) => heading || example)}
+        />
       </Card>
       <BillingChoices {...props} />
       {warned.length > 0 ? (

@@ -17,7 +17,8 @@ const BADGE_TONES = {
 function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
-  const { student, line, problems } = row;
+  const { student, line } = row;
+  const problems = [...row.problems].sort((a, b) => Number(b.blocks) - Number(a.blocks));
   const state = isBlocked(row) ? 'blocked' : row.outcome;
   const discount = student.discountPercent
     ? `${student.discountPercent}%`

@@ -29,6 +29,7 @@ export const imports = {
     "Owed on top of those fees. If the balances include this month's fee, bill from next month.",
   newBatches: 'New batches',
   newPlans: 'New monthly fee plans, with no late fee',
+  unreadColumns: 'Columns not imported',
   andMore: '{{names}} and {{count}} more',
   blocked_one: '{{count}} row must be corrected',
   blocked_other: '{{count}} rows must be corrected',
