@@ -138,3 +138,12 @@ test("only the owner imports, and only with the institute's own fee plans", asyn
     expect((await owner.call('POST', path, { rows: [] })).status).toBe(422);
   }
 });
+
+test('no reminder goes out until the owner releases them', async () => {
+  await confirm(REGISTER);
+  await server.moveTo('2027-03-03 12:00');
+  expect(server.gateway.sent).toEqual([]);
+  await owner.post('/reminders/release');
+  await server.moveTo('2027-03-05 12:00');
+  expect(server.gateway.sent.map(({ toPhone }) => toPhone)).toContain('+919876543210');
+});
