@@ -7,6 +7,7 @@ import type { Config } from './config';
 import { openSqlite } from './db/connect';
 import { migrate } from './db/migrate';
 import { demoRoutes } from './demo/routes';
+import { sampleOwner } from './demo/sample';
 import { DemoWorld } from './demo/world';
 import { connectGateway } from './gateways/connect';
 import type { Route } from './http/route';
@@ -65,4 +66,8 @@ export async function serveDemo(config: Config, log: Logger): Promise<void> {
   await migrate(db);
   const world = new DemoWorld(db, config, log);
   await listen(world.services, [...ROUTES, ...demoRoutes(world)], world.jobs);
+  // Made while the server already answers. Whoever asks for it sooner waits their turn.
+  sampleOwner(world).catch((error: unknown) =>
+    log.warn({ err: error }, 'The sample institute was not finished.'),
+  );
 }

@@ -1,1 +1,16 @@
-export const demo = {} as const;
+export const demo = {
+  title: 'Demo panel',
+  subtitle: 'Nothing here reaches a real phone',
+  clock: 'Test clock',
+  clockHint: 'Moving it raises dues, adds late fees and sends reminders on the way.',
+  steps: { hour: '+1 hour', day: '+1 day', week: '+1 week', month: '+30 days' },
+  moved: 'It is now {{time}}',
+  gateway: 'Stand-in gateway',
+  failing: 'Make sending fail',
+  failingHint: 'A text is retried three times, then shows as failed.',
+  sent: 'What it sent',
+  newest: 'The newest {{shown}} of {{count}}',
+  nothingSent: 'Nothing sent yet',
+  nothingSentHint: 'Move the clock past a reminder, and its text shows here.',
+  channels: { whatsapp: 'WhatsApp', sms: 'SMS' },
+} as const;
