@@ -1,11 +1,28 @@
 import { v7 as newId } from 'uuid';
-import { newSubject, subject, subjectFields } from '@fees/core/api/batches';
+import { newSubject, subject, subjectFields, type Subject } from '@fees/core/api/batches';
 import { pageOf, pageQuery } from '@fees/core/api/common';
 import { slicePage } from '../db/paging';
 import { insertRows } from '../db/rows';
 import { conflict } from '../http/errors';
 import { changeRoute, readRoute, type Route } from '../http/route';
+import type { Change } from '../institutes/change';
 import { byName, checkNameIsFree } from './names';
+
+export async function createSubject(
+  change: Change,
+  { id = newId(), name }: { id?: string; name: string },
+): Promise<Subject> {
+  const repeat = await change.repeatOf('subjects', id);
+  if (repeat) return repeat;
+  await checkNameIsFree(change, 'subjects', { id, name });
+  await insertRows(change.db, 'subjects', [{ id, instituteId: change.institute.id, name }]);
+  change.log({
+    action: 'subject.created',
+    detail: `Added the subject ${name}.`,
+    need: 'member',
+  });
+  return { id, name };
+}
 
 export const subjectRoutes: Route[] = [
   readRoute({
@@ -26,18 +43,7 @@ export const subjectRoutes: Route[] = [
     body: newSubject,
     answer: subject,
     status: 201,
-    handle: async (change, { body: { id = newId(), name } }) => {
-      const repeat = await change.repeatOf('subjects', id);
-      if (repeat) return repeat;
-      await checkNameIsFree(change, 'subjects', { id, name });
-      await insertRows(change.db, 'subjects', [{ id, instituteId: change.institute.id, name }]);
-      change.log({
-        action: 'subject.created',
-        detail: `Added the subject ${name}.`,
-        need: 'member',
-      });
-      return { id, name };
-    },
+    handle: (change, { body }) => createSubject(change, body),
   }),
   changeRoute({
     method: 'PATCH',
