@@ -29,9 +29,12 @@ async function readTurns({ db, clock }: Services): Promise<Turn[]> {
   const rows = await db
     .selectFrom('reminders')
     .innerJoin('students', 'students.id', 'reminders.studentId')
+    .innerJoin('institutes', 'institutes.id', 'reminders.instituteId')
     .select(['reminders.instituteId', 'reminders.dueId', 'students.payerPhone'])
     .where(hasStatus('queued'))
     .where('reminders.sendAt', '<=', clock.now())
+    // After an outage the night comes first, or a text would leave out a late fee.
+    .where('institutes.nextNightAt', '>', clock.now())
     .orderBy('reminders.sendAt')
     .execute();
   const turnsByInstitute = Object.entries(groupBy(rows, 'instituteId')).map(([instituteId, own]) =>

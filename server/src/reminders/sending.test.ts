@@ -3,6 +3,7 @@ import { smsSize } from '@fees/core/reminders/segments';
 import { rupees } from '../testing/client';
 import { ist, useTestServer } from '../testing/server';
 import { recordDelivery } from './delivery';
+import { senderJob } from './sender';
 
 const server = useTestServer();
 
@@ -121,6 +122,14 @@ describe('when it goes out', () => {
     expect(
       (await owner.all('/reminders?past=true')).map((row) => row.reason ?? row.status),
     ).toEqual(['sent', 'superseded', 'superseded']);
+  });
+
+  it('after an outage waits for the late fees, whichever job starts first', async () => {
+    await oneStudent();
+    server.world.clock.hold(ist('2027-03-07 10:00'));
+    await senderJob.run(server.services, new AbortController().signal);
+    await server.moveTo('2027-03-07 10:01');
+    expect(sentAmounts()).toEqual(['₹1,600']);
   });
 
   it('moves with the hour', async () => {

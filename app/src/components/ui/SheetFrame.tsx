@@ -1,19 +1,12 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Icon';
 import { Column, Row } from './Layout';
+import { SheetPanel } from './SheetPanel';
 
 export interface SheetProps {
   visible: boolean;
@@ -26,34 +19,6 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-function Rising({ children }: { children: ReactNode }): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
-  const [offset] = useState(() => new Animated.Value(120));
-  useEffect(() => {
-    const rise = Animated.timing(offset, {
-      toValue: 0,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    rise.start();
-    return () => rise.stop();
-  }, [offset]);
-  return (
-    <Animated.View
-      style={[
-        styles.sheet,
-        {
-          marginTop: top + space.section,
-          paddingBottom: bottom + space.sm,
-          transform: [{ translateY: offset }],
-        },
-      ]}
-    >
-      {children}
-    </Animated.View>
-  );
-}
-
 export function SheetFrame({
   visible,
   title,
@@ -64,6 +29,7 @@ export function SheetFrame({
   above,
 }: SheetProps & { above?: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
     <Modal
@@ -79,14 +45,24 @@ export function SheetFrame({
           onResponderRelease={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Rising>
-          <View style={styles.handle} />
-          <Row style={styles.top}>
-            <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton plain icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
+        <SheetPanel
+          style={[
+            styles.sheet,
+            { marginTop: top + space.section, paddingBottom: bottom + space.sm },
+          ]}
+          onPulledDown={onClose}
+          grip={
+            <>
+              <View style={styles.handle} />
+              <Row style={styles.top}>
+                <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton plain icon="close" label={t('common.close')} onPress={onClose} />
+              </Row>
+            </>
+          }
+        >
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
@@ -99,7 +75,7 @@ export function SheetFrame({
               {footer}
             </Column>
           ) : null}
-        </Rising>
+        </SheetPanel>
         {above}
       </KeyboardAvoidingView>
     </Modal>
