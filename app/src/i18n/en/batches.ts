@@ -14,7 +14,6 @@ export const batches = {
     schedulePlaceholder: 'Mon, Wed, Fri at 5 pm',
     plan: 'Default fee plan',
     planHint: 'Filled in for each new student of this batch.',
-    noPlan: 'Use no default plan',
   },
   detail: {
     title: 'Batch',

@@ -1,0 +1,82 @@
+import { checkScreen, expect, signIn, test } from './support';
+import { button, field, radio, tab } from './support/controls';
+
+test('at the limit, archiving one student makes room for another', async ({ page, owner }) => {
+  const plan = await owner.addPlan();
+  const leaver = await owner.addStudent(plan.id);
+  for (let count = 1; count < 50; count++)
+    await owner.post('/students', {
+      name: `Sample ${count}`,
+      feePlanId: plan.id,
+      startDate: '2027-03-01',
+    });
+  await signIn(page, owner, '/students');
+  await expect(button(page, /Asha Verma/)).toBeVisible();
+  await checkScreen(page, 'students');
+  await button(page, 'Add student').click();
+  await field(page, /^Student name/).fill('Ravi Nair');
+  await button(page, 'Save student').click();
+  await expect(page.getByText(/Upgrade plan or archive a student/)).toBeVisible();
+  await expect(button(page, 'See plan in Settings')).toBeVisible();
+  await checkScreen(page, 'student-form');
+  await owner.post(`/students/${leaver.id}/archive`, {});
+  await button(page, 'Save student').click();
+  await expect(tab(page, 'Dues')).toBeVisible();
+  await expect(page.getByText('Added Ravi Nair', { exact: true })).toBeVisible();
+  await checkScreen(page, 'student-detail');
+});
+
+test('attendance marked offline appears on a second device', async ({
+  page,
+  owner,
+  secondDevice,
+}) => {
+  const batch = await owner.post('/batches', { name: 'Class 10', schedule: 'Mon at 5 pm' });
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  await owner.post(`/batches/${batch.id}/students`, { studentIds: [student.id] });
+  const roster = page.waitForResponse(/\/roster/);
+  await signIn(page, owner, '/batches');
+  await (await roster).finished();
+  await expect(button(page, /Class 10/)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, /Class 10/).click();
+  await expect(button(page, /^Asha Verma/)).toBeVisible();
+  await button(page, 'Attendance').click();
+  await radio(page, 'Asha Verma: Late').click();
+  await checkScreen(page, 'attendance');
+  await button(page, 'Save attendance').click();
+  await expect(page.getByText(/Saved on this phone/).first()).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await owner.get(`/students/${student.id}/attendance`)).percent)
+    .toBe(100);
+  await signIn(secondDevice, owner, `/students/${student.id}?tab=attendance`);
+  await expect(secondDevice.getByRole('img', { name: '1 Mar 2027: Late' })).toBeVisible();
+  await checkScreen(secondDevice, 'student-attendance');
+});
+
+test('a batch gets a subject and students, and the subject then stays', async ({ page, owner }) => {
+  await owner.addStudent((await owner.addPlan()).id);
+  await signIn(page, owner, '/batches');
+  await expect(page.getByText('No batches yet')).toBeVisible();
+  await checkScreen(page, 'batches-empty');
+  await button(page, 'Add batch').click();
+  await field(page, /^Batch name/).fill('Class 10');
+  await button(page, /^Subjects:/).click();
+  await button(page, 'Add subject').click();
+  await field(page, /^Subject name/).fill('Maths');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Subjects: Maths')).toBeVisible();
+  await checkScreen(page, 'batch-form');
+  await button(page, 'Save batch').click();
+  await button(page, 'Assign students').click();
+  await page.getByRole('checkbox', { name: /Asha Verma/ }).click();
+  await button(page, 'Choose 1 student').click();
+  await expect(button(page, /^Asha Verma/)).toBeVisible();
+  await checkScreen(page, 'batch-detail');
+  await page.goto(new URL('/subjects', page.url()).href);
+  await button(page, 'Delete Maths').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText(/Maths is taught in Class 10/)).toBeVisible();
+  await checkScreen(page, 'subjects');
+});
