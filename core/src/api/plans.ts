@@ -125,6 +125,9 @@ export const hasAmounts = (plan: PlanOutline): plan is ListedPlan => 'amount' in
 export const planEdit = planFields.partial().extend({ retired: z.boolean().optional() });
 export type PlanEdit = z.output<typeof planEdit>;
 
+/** How far ahead a new price or a move may begin. */
+export const MOST_MONTHS_AHEAD = 24;
+
 export const priceChange = z.object({ amount: positiveAmount, fromMonth: month });
 export type PriceChange = z.output<typeof priceChange>;
 

@@ -10,7 +10,7 @@ import type { Scope } from '../institutes/scope';
 import { changeLedgers } from '../ledger/change';
 import { findPlan } from './book';
 import { checkFromMonth } from './impact';
-import { impactOf, loadRoll, placementsFor, type Move, type Placement } from './placements';
+import { impactOf, loadRoll, placementsFor, runsIn, type Move, type Placement } from './placements';
 
 /** The active students that the request names. */
 async function chosenStudents(scope: Scope, { request, source }: Move): Promise<string[]> {
@@ -29,10 +29,7 @@ async function chosenStudents(scope: Scope, { request, source }: Move): Promise<
   if (!studentIds?.length) {
     return Object.entries(source?.feesOf ?? {})
       .filter(([, fees = []]) =>
-        fees.some(
-          ({ status, endMonth }) =>
-            status === 'active' && (endMonth ?? request.fromMonth) >= request.fromMonth,
-        ),
+        fees.some(({ status, alike }) => status === 'active' && runsIn(alike, request.fromMonth)),
       )
       .map(([studentId]) => studentId);
   }
@@ -87,7 +84,7 @@ export async function workOutEnrolment(
       : undefined,
   };
   const studentIds = await chosenStudents(scope, move);
-  const placements = studentIds.flatMap((studentId) => placementsFor(move, studentId));
+  const placements = placementsFor(move, studentIds);
   const impact = impactOf(move, placements);
   impact.skipped = studentIds.length - impact.students;
   if (!fromPlanId) impact.alongside = await countWithAnotherFee(scope, placements, fromMonth);

@@ -22,22 +22,21 @@ export interface Placement {
   studentId: string;
   batchId: string | null;
   terms: CarriedTerms;
-  old?: Fee;
+  old?: StudentFee;
 }
 
 /** A plan with who is on it, and the dues that could overlap a change. */
 export interface Roll {
   plan: FeePlan;
   feesOf: Record<string, StudentFee[] | undefined>;
-  duesOf: Record<string, DueOutline[] | undefined>;
+  duesOf: Map<string, DueOutline[]>;
 }
 
 export async function loadRoll(scope: Scope, plan: FeePlan, from: Month): Promise<Roll> {
-  const dues = await duesFrom(scope, plan.id, addMonths(from, 1 - monthsPerPeriod(plan)));
   return {
     plan,
-    feesOf: groupBy(await feesOn(scope, plan.id), 'studentId'),
-    duesOf: groupBy(dues, 'feeId'),
+    feesOf: groupBy(await feesOn(scope, plan.id), (fee) => fee.studentId),
+    duesOf: await duesFrom(scope, plan.id, addMonths(from, 1 - monthsPerPeriod(plan))),
   };
 }
 
@@ -48,18 +47,18 @@ export interface Move {
   today: Day;
 }
 
-const runsIn = (fee: Fee, month: Month): boolean =>
+export const runsIn = (fee: Fee, month: Month): boolean =>
   fee.endMonth === null || fee.endMonth >= later(month, monthOf(fee.startDate));
 
 /** Fees for two different batches are two subjects, and do not stand in each other's way. */
-const feesFor = (roll: Roll, studentId: string, batchId: string | null): Fee[] =>
+const feesFor = (roll: Roll, studentId: string, batchId: string | null): StudentFee[] =>
   (roll.feesOf[studentId] ?? []).filter(
-    (fee) => !batchId || !fee.batchId || fee.batchId === batchId,
+    ({ alike }) => !batchId || !alike.batchId || alike.batchId === batchId,
   );
 
-function freeFrom(fee: Fee, roll: Roll, wanted: Month, today: Day): Month {
-  return firstFreeMonth(fee, roll.plan, { wanted, thisMonth: monthOf(today) }, (month) =>
-    (roll.duesOf[fee.id] ?? []).some((due) => monthOf(due.dueDate) === month),
+function freeFrom({ id, alike }: StudentFee, roll: Roll, wanted: Month, today: Day): Month {
+  return firstFreeMonth(alike, roll.plan, { wanted, thisMonth: monthOf(today) }, (month) =>
+    (roll.duesOf.get(id) ?? []).some((due) => due.month === month),
   );
 }
 
@@ -71,37 +70,40 @@ function startOnTarget(
   wanted: Month,
 ): Month | undefined {
   const fees = feesFor(move.target, studentId, batchId);
-  if (fees.some((fee) => runsIn(fee, wanted))) return undefined;
+  if (fees.some(({ alike }) => runsIn(alike, wanted))) return undefined;
   return fees.reduce((month, fee) => freeFrom(fee, move.target, month, move.today), wanted);
 }
 
-export function placementsFor(move: Move, studentId: string): Placement[] {
+export function placementsFor(move: Move, studentIds: string[]): Placement[] {
   const { request, source, target, today } = move;
-  const chosenBatch = request.batchId ?? null;
+  const { fromMonth, batchId: chosenBatch = null, keepDiscounts = true } = request;
   if (!source) {
-    const month = startOnTarget(move, studentId, chosenBatch, request.fromMonth);
-    return month ? [{ studentId, batchId: chosenBatch, terms: plainTerms(month) }] : [];
+    const termsFrom = memoize(plainTerms);
+    return studentIds.flatMap((studentId) => {
+      const month = startOnTarget(move, studentId, chosenBatch, fromMonth);
+      return month ? [{ studentId, batchId: chosenBatch, terms: termsFrom(month) }] : [];
+    });
   }
-  return feesFor(source, studentId, chosenBatch).flatMap((old) => {
-    const batchId = old.batchId ?? chosenBatch;
-    const wanted = later(request.fromMonth, monthOf(old.startDate));
-    const month = startOnTarget(
-      move,
-      studentId,
-      batchId,
-      later(freeFrom(old, source, wanted, today), old.billFrom),
-    );
-    if (!month || !runsIn(old, month)) return [];
-    const plans = { from: source.plan, to: target.plan };
-    return [
-      {
-        studentId,
-        batchId,
-        old,
-        terms: carriedTerms(old, plans, month, request.keepDiscounts ?? true),
-      },
-    ];
-  });
+  const plans = { from: source.plan, to: target.plan };
+  const carried = memoize((fee: Fee) =>
+    memoize((month: Month) => carriedTerms(fee, plans, month, keepDiscounts)),
+  );
+  return studentIds
+    .flatMap((studentId) => feesFor(source, studentId, chosenBatch))
+    .flatMap((old) => {
+      const { studentId, alike } = old;
+      const batchId = alike.batchId ?? chosenBatch;
+      const free = freeFrom(old, source, later(fromMonth, monthOf(alike.startDate)), today);
+      const month = startOnTarget(move, studentId, batchId, later(free, alike.billFrom));
+      return month && runsIn(alike, month)
+        ? [{ studentId, batchId, old, terms: carried(alike)(month) }]
+        : [];
+    });
+}
+
+function nextAmount(fee: Fee, plan: FeePlan, from: Month): Money {
+  const month = nextBilledMonth(fee, plan, from);
+  return month ? termsFor(fee, plan, month).amount : 0;
 }
 
 function billingOf(
@@ -115,11 +117,10 @@ function billingOf(
     terms,
   );
   const dues = raiseDues(ledger, new Map([[plan.id, plan]]), today);
-  const month = nextBilledMonth(fee, plan, terms.billFrom);
   return {
     dues: dues.length,
     raised: sumOf(dues, (due) => due.amount),
-    next: month ? termsFor(fee, plan, month).amount : 0,
+    next: nextAmount(fee, plan, terms.billFrom),
   };
 }
 
@@ -127,9 +128,9 @@ export function impactOf(
   { request, source, target, today }: Move,
   placements: Placement[],
 ): PlanImpact {
-  const billing = memoize(
-    (terms: CarriedTerms) => billingOf(terms, target.plan, today),
-    (terms) => JSON.stringify(terms),
+  const billing = memoize((terms: CarriedTerms) => billingOf(terms, target.plan, today));
+  const oldAmount = memoize((fee: Fee) =>
+    memoize((from: Month) => (source ? nextAmount(fee, source.plan, from) : 0)),
   );
   const studentsWho = (test: (placement: Placement) => boolean): number =>
     new Set(placements.filter(test).map(({ studentId }) => studentId)).size;
@@ -139,7 +140,7 @@ export function impactOf(
     startLater: studentsWho(({ terms }) => terms.billFrom > request.fromMonth),
     discountsKept: studentsWho(({ terms }) => hasDiscount(terms)),
     discountsDropped: studentsWho(
-      ({ old, terms }) => !!old && hasDiscount(old) && !hasDiscount(terms),
+      ({ old, terms }) => !!old && hasDiscount(old.alike) && !hasDiscount(terms),
     ),
   };
   for (const { terms, old } of placements) {
@@ -148,11 +149,12 @@ export function impactOf(
     impact.difference += raised;
     impact.nextAfter += next;
     if (!old || !source) continue;
-    const withdrawn = (source.duesOf[old.id] ?? []).filter((due) => due.dueDate >= terms.billFrom);
-    const month = nextBilledMonth(old, source.plan, terms.billFrom);
+    const withdrawn = (source.duesOf.get(old.id) ?? []).filter(
+      (due) => due.month >= terms.billFrom,
+    );
     impact.dues += withdrawn.length;
     impact.difference -= sumOf(withdrawn, (due) => (due.waivedOn ? 0 : due.amount));
-    if (month) impact.nextBefore += termsFor(old, source.plan, month).amount;
+    impact.nextBefore += oldAmount(old.alike)(terms.billFrom);
   }
   return impact;
 }

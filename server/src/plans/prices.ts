@@ -1,9 +1,10 @@
-import { groupBy, isEqual, sortBy } from 'lodash-es';
+import { isEqual, memoize, sortBy } from 'lodash-es';
 import type { FeePlan, PlanImpact, PriceChange } from '@fees/core/api/plans';
-import { formatMonth, monthOf } from '@fees/core/calendar';
+import { formatMonth, type Month } from '@fees/core/calendar';
 import { termsFor } from '@fees/core/ledger/periods';
 import { nextBilledMonth } from '@fees/core/ledger/planMoves';
 import { repriceDues } from '@fees/core/ledger/schedule';
+import type { Fee } from '@fees/core/ledger/types';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
 import { changeLedgers } from '../ledger/change';
@@ -18,6 +19,8 @@ function withPrice(plan: FeePlan, price: PriceChange): FeePlan {
   );
   return { ...plan, prices };
 }
+
+const NOTHING = { was: 0, is: 0 };
 
 interface Repricing {
   before: FeePlan;
@@ -35,30 +38,31 @@ export async function workOutPrice(
   const before = await findPlan(scope, planId);
   checkFromMonth(scope, price.fromMonth);
   const after = withPrice(before, price);
-  const duesOf = groupBy(await duesFrom(scope, planId, price.fromMonth), 'feeId');
+  const duesOf = await duesFrom(scope, planId, price.fromMonth);
   const impact = { ...NO_IMPACT };
   const [affected, withDues] = [new Set<string>(), new Set<string>()];
+  const outlookOf = memoize((fee: Fee) => ({
+    nextMonth: nextBilledMonth(fee, before, price.fromMonth),
+    was: memoize((month: Month) => termsFor(fee, before, month).amount),
+    is: memoize((month: Month) => termsFor(fee, after, month).amount),
+  }));
 
-  for (const fee of await feesOn(scope, planId)) {
-    const month =
-      fee.status === 'active' ? nextBilledMonth(fee, before, price.fromMonth) : undefined;
-    let next: { was: number; is: number } | undefined;
-    for (const due of duesOf[fee.id] ?? []) {
-      const dueMonth = monthOf(due.dueDate);
-      const amount = due.waivedOn
-        ? due.amount
-        : Math.min(termsFor(fee, after, dueMonth).amount, due.loweredTo ?? Infinity);
-      if (dueMonth === month)
-        next = due.waivedOn ? { was: 0, is: 0 } : { was: due.amount, is: amount };
-      withDues.add(fee.studentId);
-      if (amount === due.amount) continue;
-      affected.add(fee.studentId);
+  for (const { id, studentId, status, alike } of await feesOn(scope, planId)) {
+    const { nextMonth, was, is } = outlookOf(alike);
+    let next =
+      nextMonth && status === 'active' ? { was: was(nextMonth), is: is(nextMonth) } : NOTHING;
+    for (const due of duesOf.get(id) ?? []) {
+      const amounts = due.waivedOn
+        ? NOTHING
+        : { was: due.amount, is: Math.min(is(due.month), due.loweredTo ?? Infinity) };
+      if (due.month === nextMonth) next = amounts;
+      withDues.add(studentId);
+      if (amounts.is === amounts.was) continue;
+      affected.add(studentId);
       impact.dues += 1;
-      impact.difference += amount - due.amount;
+      impact.difference += amounts.is - amounts.was;
     }
-    if (!month) continue;
-    next ??= { was: termsFor(fee, before, month).amount, is: termsFor(fee, after, month).amount };
-    if (next.is !== next.was) affected.add(fee.studentId);
+    if (next.is !== next.was) affected.add(studentId);
     impact.nextBefore += next.was;
     impact.nextAfter += next.is;
   }
