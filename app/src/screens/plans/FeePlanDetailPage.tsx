@@ -24,7 +24,7 @@ export function FeePlanDetailPage(): ReactElement {
   const [query, edit, remove] = [useFeePlan(planId), useEditPlan(planId), useDeletePlan(planId)];
   const [repricing, setRepricing] = useState(false);
   const { data } = query;
-  const name = data?.name;
+  const name = data?.name ?? t('plans.one');
 
   async function retire(): Promise<void> {
     const question = {
@@ -91,7 +91,7 @@ export function FeePlanDetailPage(): ReactElement {
     };
 
   return (
-    <Page title={name ?? t('plans.one')} query={query} shape="figures" {...(isOwner && ownerTools)}>
+    <Page title={name} query={query} shape="figures" {...(isOwner && ownerTools)}>
       {(plan) => (
         <>
           {plan.retired ? (
