@@ -27,6 +27,7 @@ test('a course in three typed instalments', async ({ page, owner }) => {
   await expect(page.getByText(/add up to 32,000, but the amount is 30,000/)).toBeVisible();
   await checkScreen(page, 'plan-form-failing', { allSizes: true });
   await field(page, 'Instalment 3').fill('8000');
+  await expect(page.getByText(/add up to 32,000/)).toBeHidden();
   await page.getByText('Reminders: 2 Sep, 5 Sep, 8 Sep, 15 Sep').scrollIntoViewIfNeeded();
   await checkScreen(page, 'plan-form-preview');
   await button(page, 'Save plan').click();

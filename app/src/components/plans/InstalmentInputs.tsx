@@ -4,7 +4,7 @@ import type { Instalment } from '@fees/core/ledger/types';
 import { sumOf } from '@fees/core/money';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
@@ -45,6 +45,12 @@ export function InstalmentInputs({ form }: { form: SchemaForm<PlanDraft> }): Rea
   }
 
   const left = (amount || 0) - sumOf(parts, (part) => part.amount || 0);
+  // A refusal about the sum goes away once the sum is right.
+  const forgetRefusal = useEffectEvent(form.clearProblems);
+  useEffect(() => {
+    if (left === 0) forgetRefusal();
+  }, [left]);
+
   const verdict = left === 0 ? 'exact' : left > 0 ? 'short' : 'over';
   return (
     <>

@@ -4,7 +4,7 @@ import { sampleDues } from '@fees/core/ledger/sampleDues';
 import { lateFeeDay } from '@fees/core/ledger/status';
 import type { PlanTerms } from '@fees/core/ledger/types';
 import { reminderTimes, type SendTime } from '@fees/core/reminders/plan';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
@@ -34,26 +34,28 @@ function DueLines({ terms, sendTime }: { terms: PlanTerms; sendTime: SendTime })
           .map(({ dayOffset }) => formatShortDay(addDays(due.payBy, dayOffset)))
           .join(', ');
         return (
-          <Column key={due.dueDate} gap={2}>
+          <Fragment key={due.dueDate}>
             <Divider />
-            <KeyValue
-              strong
-              label={formatDay(due.dueDate)}
-              hint={due.periodLabel}
-              value={money(due.amount)}
-            />
-            <AppText variant="hint" tone="primary">
-              {days ? t('plans.preview.reminders', { days }) : t('plans.preview.noReminders')}
-            </AppText>
-            {due.lateFee > 0 ? (
-              <AppText variant="hint">
-                {t('plans.preview.late', {
-                  amount: money(due.lateFee),
-                  day: formatShortDay(lateFeeDay(due)),
-                })}
+            <Column gap={2}>
+              <KeyValue
+                strong
+                label={formatDay(due.dueDate)}
+                hint={due.periodLabel}
+                value={money(due.amount)}
+              />
+              <AppText variant="hint" tone="primary">
+                {days ? t('plans.preview.reminders', { days }) : t('plans.preview.noReminders')}
               </AppText>
-            ) : null}
-          </Column>
+              {due.lateFee > 0 ? (
+                <AppText variant="hint">
+                  {t('plans.preview.late', {
+                    amount: money(due.lateFee),
+                    day: formatShortDay(lateFeeDay(due)),
+                  })}
+                </AppText>
+              ) : null}
+            </Column>
+          </Fragment>
         );
       })}
     </>

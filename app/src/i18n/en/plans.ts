@@ -75,7 +75,7 @@ export const plans = {
   preview: {
     title: 'Next dues',
     hint: 'For a student who starts on {{day}}. Reminders go at {{hour}}.',
-    waiting: 'Fill in the amount and due day to see the next dues and their reminders.',
+    waiting: 'The next dues and their reminders show here once the terms above are complete.',
     reminders: 'Reminders: {{days}}',
     noReminders: 'No reminders',
     late: '{{amount}} late fee from {{day}}',
@@ -83,7 +83,7 @@ export const plans = {
   detail: {
     students: 'Students',
     monthly: 'Brings in a month',
-    total: 'Brings in all',
+    total: 'Total fees',
     onIt: 'On this plan',
     afterDiscounts: 'After discounts',
     terms: 'Terms',
