@@ -6,6 +6,7 @@ import { authRoutes } from './auth/routes';
 import { batchRoutes } from './batches/routes';
 import { subjectRoutes } from './batches/subjects';
 import { feeRoutes } from './fees/routes';
+import { deliveryReportRoutes } from './gateways/routes';
 import type { Route } from './http/route';
 import { importRoutes } from './imports/routes';
 import { instituteRoutes } from './institutes/routes';
@@ -38,6 +39,7 @@ export const ROUTES: Route[] = [
   // Totals
   ...totalsRoutes,
   // Reminders
+  ...deliveryReportRoutes,
   ...reminderRoutes,
   ...reminderSettingRoutes,
   ...alertRoutes,

@@ -5,4 +5,5 @@ export const STORAGE_KEYS = {
   clockSkew: 'fees.clockSkew',
   cache: 'fees.cache',
   outbox: 'fees.outbox',
+  alertsShownUntil: 'fees.alertsShownUntil',
 } as const;

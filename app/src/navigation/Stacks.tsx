@@ -11,6 +11,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { refreshInstitute } from '../hooks/useInstituteData';
 import { useMe } from '../hooks/useMe';
 import { useCan, useMembership } from '../hooks/useMembership';
+import { useDeviceNotifications } from '../hooks/useOwnerAlerts';
 import { usePayerDirectory } from '../hooks/usePayerDirectory';
 import { useOfflineRosters } from '../hooks/useRoster';
 import { useToday } from '../hooks/useToday';
@@ -79,6 +80,7 @@ export function InstituteStack(): ReactElement {
   const can = useCan();
   useRefreshWhenDayTurns();
   usePayerDirectory();
+  useDeviceNotifications();
   useOfflineRosters();
   return (
     <NavigationContainer theme={THEME} linking={LINKING} onStateChange={refreshStale}>

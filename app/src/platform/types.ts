@@ -36,3 +36,25 @@ export interface AddressBar {
 
 /** The bytes of a file that the document picker returned. */
 export type ReadPicked = (picked: { uri: string; file?: Blob }) => Promise<ArrayBuffer>;
+
+export interface Handover {
+  open(link: string): Promise<void>;
+  /** Gives up, when there turns out to be nothing to send. */
+  abandon(): void;
+}
+
+export interface OtherApps {
+  /** Call it during the tap itself: a browser allows no new tab later. Null if it allows none. */
+  prepare(channel: 'whatsapp' | 'sms'): Handover | null;
+  call(phone: string): Promise<void>;
+}
+
+export type AlertPermission = 'granted' | 'denied' | 'unasked' | 'unavailable';
+
+export interface DeviceAlerts {
+  permission(): Promise<AlertPermission>;
+  ask(): Promise<void>;
+  /** Null where the app cannot open the settings in which a refusal is undone. */
+  openSettings: (() => Promise<void>) | null;
+  show(title: string, body: string): Promise<void>;
+}

@@ -22,3 +22,10 @@ jest.mock('@shopify/flash-list', () => {
   const { FlatList } = require('react-native');
   return { FlashList: (props) => <FlatList initialNumToRender={50} {...props} /> };
 });
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useCan } from '../../hooks/useMembership';
+import { useOwnerAlerts } from '../../hooks/useOwnerAlerts';
+import { useAlertDismissal, useReminderSummary } from '../../hooks/useReminders';
+import { useGo } from '../../navigation/useGo';
+import { deviceAlerts } from '../../platform/deviceAlerts';
+import { Notice, RowCard } from '../ui';
+import { HoldNotices } from './HoldNotices';
+
+/** What the Dashboard says about reminders. With all well, that is nothing. */
+export function HomeNotices(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const isOwner = useCan()('owner');
+  const { data: summary } = useReminderSummary();
+  const { permission } = useAlertPermission();
+  const alerts = useOwnerAlerts();
+  const dismiss = useAlertDismissal();
+  const { openSettings } = deviceAlerts;
+  return (
+    <>
+      <HoldNotices />
+      {alerts?.map(({ id, title, body }) => (
+        <Notice
+          key={id}
+          tone="violet"
+          icon="notifications-outline"
+          title={title}
+          message={body}
+          onDismiss={() => dismiss(id)}
+        />
+      ))}
+      {summary?.needsYou ? (
+        <RowCard
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('reminders.notices.needs', { count: summary.needsYou })}
+          subtitle={t('reminders.notices.needsHint')}
+          onPress={() => go.to('Reminders', { view: 'needs' })}
+        />
+      ) : null}
+      {summary?.ready ? (
+        <RowCard
+          icon="paper-plane-outline"
+          tone="violet"
+          title={t('reminders.notices.ready', { count: summary.ready })}
+          subtitle={t('reminders.notices.readyHint')}
+          onPress={() => go.to('ReadyToSend')}
+        />
+      ) : null}
+      {isOwner && permission === 'denied' ? (
+        <Notice
+          tone="neutral"
+          icon="notifications-off-outline"
+          title={t('reminders.notices.alertsDenied')}
+          message={t('reminders.notices.alertsDeniedHint')}
+          action={
+            openSettings
+              ? { label: t('reminders.notices.openSettings'), onPress: openSettings }
+              : undefined
+          }
+        />
+      ) : null}
+    </>
+  );
+}
