@@ -1,5 +1,7 @@
-import { useCallback, type ReactElement } from 'react';
+import xor from 'lodash/xor';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RemindBar } from '../../components/reminders/RemindBar';
 import { CollectedLine } from '../../components/totals/CollectedLine';
 import { DueLine } from '../../components/totals/DueLine';
 import { DuesNarrowing } from '../../components/totals/DuesNarrowing';
@@ -36,6 +38,13 @@ export function DuesPage(): ReactElement {
   const payments = useCollected(choices.payments, showsPayments);
   const whole = (showsPayments ? payments : dues).data?.pages[0];
   const search = useCallback((text: string) => choose({ search: text || undefined }), [choose]);
+
+  // Null until the owner starts to choose rows. Another list starts afresh.
+  const listKey = JSON.stringify(choices.dues);
+  const [choice, setChoice] = useState<{ listKey: string; dueIds: string[] } | null>(null);
+  const chosen = choice?.listKey === listKey ? choice.dueIds : null;
+  const setChosen = (dueIds: string[] | null): void => setChoice(dueIds && { listKey, dueIds });
+  const canRemind = Boolean(whole?.count) && view !== 'paid' && view !== 'waived';
 
   const exportAction = useCanReport() && {
     icon: 'share-outline' as const,
@@ -101,7 +110,18 @@ export function DuesPage(): ReactElement {
       {...frame}
       actions={[exportAction]}
       query={dues}
-      renderItem={(due) => <DueLine due={due} />}
+      footer={
+        canRemind ? (
+          <RemindBar filter={choices.dues} chosen={chosen} onChoose={setChosen} />
+        ) : undefined
+      }
+      renderItem={(due) => (
+        <DueLine
+          due={due}
+          selected={chosen?.includes(due.id)}
+          onToggle={canRemind ? () => setChosen(xor(chosen ?? [], [due.id])) : undefined}
+        />
+      )}
       empty={{
         icon: 'receipt-outline',
         title: t('dashboard.list.emptyTitle'),

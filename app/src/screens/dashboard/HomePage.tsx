@@ -1,6 +1,8 @@
 import { monthOf, type Month } from '@fees/core/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HomeNotices } from '../../components/reminders/HomeNotices';
+import { DeletionNotice } from '../../components/settings/DeletionNotice';
 import { DueLine } from '../../components/totals/DueLine';
 import { FirstSteps } from '../../components/totals/FirstSteps';
 import { FourFigures } from '../../components/totals/FourFigures';
@@ -65,8 +67,10 @@ export function HomePage(): ReactElement {
     >
       {(figures) => (
         <>
+          <DeletionNotice />
           {!figures.setup.hasStudent && can('owner') ? <FirstSteps setup={figures.setup} /> : null}
           <FourFigures figures={figures} />
+          <HomeNotices />
           <SectionHeading
             title={t('dashboard.chart.title')}
             icon="bar-chart-outline"

@@ -6,6 +6,7 @@ import { StudentActivityTab } from '../../components/activity/StudentActivityTab
 import { AttendanceTab } from '../../components/attendance/AttendanceTab';
 import { DuesTab } from '../../components/fees/DuesTab';
 import { PaymentsTab } from '../../components/payments/PaymentsTab';
+import { StudentReminderCard } from '../../components/reminders/StudentReminderCard';
 import { StudentSummary } from '../../components/students/StudentSummary';
 import { useStudentActions } from '../../components/students/useStudentActions';
 import { Button, Notice, Page, QueryFallback, SegmentedSwitch } from '../../components/ui';
@@ -39,6 +40,9 @@ function Records({ student }: { student: Student }): ReactElement {
         onChange={setWanted}
       />
       <Content student={student} />
+      {tab === 'dues' && student.status === 'active' ? (
+        <StudentReminderCard student={student} />
+      ) : null}
     </>
   );
 }
