@@ -7,6 +7,7 @@ const TASKS = {
   e2e: { needs: { web: 'plain' }, command: ['playwright', 'test'] },
   phone: { needs: {}, command: ['tsx', 'scripts/phone.ts'] },
   'release-database': { needs: {}, command: ['tsx', 'scripts/make-release-database.ts'] },
+  screenshots: { needs: { web: 'plain' }, command: ['tsx', 'scripts/screenshots.ts'] },
   test: { needs: { web: 'compressed' }, command: ['tsx', 'scripts/test.ts'] },
   'test:system': { needs: {}, command: ['vitest', 'run', '--project', 'system'] },
 };

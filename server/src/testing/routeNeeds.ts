@@ -35,6 +35,10 @@ export const EXPECTED = {
   'POST /api/auth/verify': ['public'],
   'POST /api/auth/register': ['public'],
   'POST /api/auth/password': ['public'],
+  'GET /api/delivery-reports/:id/:id/:id': ['public'],
+  'GET /api/delivery-reports/:id/:id': ['public'],
+  'POST /api/delivery-reports/:id/:id/:id': ['public'],
+  'POST /api/delivery-reports/:id/:id': ['public'],
 
   'POST /api/auth/sign-out': ['user'],
   'GET /api/me': ['user'],
