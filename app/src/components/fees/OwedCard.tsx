@@ -38,7 +38,9 @@ export function OwedCard({
             </AppText>
             {overdue > 0 ? (
               <AppText variant="hint" tone="danger">
-                {t('fees.tab.overdue', { amount: money(overdue) })}
+                {overdue === owed
+                  ? t('fees.tab.allOverdue')
+                  : t('fees.tab.overdue', { amount: money(overdue) })}
               </AppText>
             ) : null}
           </Column>

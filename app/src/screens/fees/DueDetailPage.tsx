@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { dueBadge } from '../../components/fees/dueBadge';
 import { DueChanges } from '../../components/fees/DueChanges';
 import { DueSum } from '../../components/fees/DueSum';
+import { reminderBadge } from '../../components/reminders/statusBadge';
 import {
   AppText,
   Badge,
@@ -93,7 +94,12 @@ function History({ due }: { due: DueStory }): ReactElement {
         <AppText tone="muted">{t('fees.due.noReminders')}</AppText>
       ) : null}
       {due.reminders.map((reminder) => (
-        <RowCard key={reminder.id} title={when(reminder.scheduledFor)} />
+        <RowCard
+          key={reminder.id}
+          title={when(reminder.scheduledFor)}
+          subtitle={reminder.reason ? t(`reminders.reasons.${reminder.reason}`) : undefined}
+          badge={reminderBadge(reminder.status)}
+        />
       ))}
     </>
   );
