@@ -143,3 +143,31 @@ test('a due that does not exist says so', async ({ page, owner }) => {
   await expect(page.getByText('This due was not found.')).toBeVisible();
   await checkScreen(page, 'due-failing');
 });
+
+test('dues that fail to load can be tried again', async ({ page, owner }) => {
+  await page.route('**/api/**/fees?*', (route) =>
+    route.fulfill({ status: 409, json: { error: { code: 'busy', message: 'Not just now.' } } }),
+  );
+  await openStudent(page, owner);
+  await expect(text(page, 'Not just now.')).toBeVisible();
+  await checkScreen(page, 'dues-tab-failing');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(text(page, 'Owed now')).toBeVisible();
+});
+
+test('a whole batch is charged', async ({ page, owner }) => {
+  const plan = await owner.addPlan();
+  const batch = await owner.post('/batches', { name: 'Class 10' });
+  for (const name of ['Asha Verma', 'Ravi Verma'])
+    await owner.addStudent(plan.id, { name, batchIds: [batch.id] });
+  await signIn(page, owner, `/batches/${batch.id}`);
+  await button(page, 'More actions').click();
+  await button(page, /^Charge the batch/).click();
+  await field(page, 'What for').fill('Test series');
+  await field(page, 'Amount').fill('500');
+  await checkScreen(page, 'batch-charge');
+  await button(page, 'Add charge').click();
+  await button(page, 'Charge everyone').click();
+  await expect(text(page, 'Charged 2 students ₹1,000 in all')).toBeVisible();
+});

@@ -17,7 +17,7 @@ try {
     deviceScaleFactor: 1.5,
   });
   page.setDefaultTimeout(60_000);
-  const press = (role: 'button' | 'tab' | 'radio', name: RegExp): Promise<void> =>
+  const press = (role: 'button' | 'tab', name: RegExp): Promise<void> =>
     page.getByRole(role, { name }).filter({ visible: true }).first().click();
   const photograph = async (name: string, shown: RegExp): Promise<void> => {
     await page.getByText(shown).filter({ visible: true }).first().waitFor();
@@ -32,7 +32,7 @@ try {
   await page.goto(`${server.url}/reminders?view=upcoming`);
   await photograph('reminders', /Kindly pay/);
   await press('tab', /Students/);
-  await press('radio', /^Overdue/);
+  await press('button', /^Overdue/);
   await press('button', /₹.*Overdue/);
   await photograph('student', /March 2027/);
   await press('button', /^Record payment/);

@@ -9,7 +9,28 @@ import { deviceAlerts } from '../../platform/deviceAlerts';
 import { Notice, RowCard } from '../ui';
 import { HoldNotices } from './HoldNotices';
 
-/** What the Dashboard says about reminders. With all well, that is nothing. */
+/** Reminders that go nowhere until the owner acts. These stand above the figures. */
+export function WaitingNotices(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { data: summary } = useReminderSummary();
+  return (
+    <>
+      <HoldNotices />
+      {summary?.ready ? (
+        <RowCard
+          icon="paper-plane-outline"
+          tone="violet"
+          title={t('reminders.notices.ready', { count: summary.ready })}
+          subtitle={t('reminders.notices.readyHint')}
+          onPress={() => go.to('ReadyToSend')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** What else the Dashboard says about reminders. With all well, that is nothing. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
@@ -21,7 +42,6 @@ export function HomeNotices(): ReactElement {
   const { openSettings } = deviceAlerts;
   return (
     <>
-      <HoldNotices />
       {alerts?.map(({ id, title, body }) => (
         <Notice
           key={id}
@@ -39,15 +59,6 @@ export function HomeNotices(): ReactElement {
           title={t('reminders.notices.needs', { count: summary.needsYou })}
           subtitle={t('reminders.notices.needsHint')}
           onPress={() => go.to('Reminders', { view: 'needs' })}
-        />
-      ) : null}
-      {summary?.ready ? (
-        <RowCard
-          icon="paper-plane-outline"
-          tone="violet"
-          title={t('reminders.notices.ready', { count: summary.ready })}
-          subtitle={t('reminders.notices.readyHint')}
-          onPress={() => go.to('ReadyToSend')}
         />
       ) : null}
       {isOwner && permission === 'denied' ? (

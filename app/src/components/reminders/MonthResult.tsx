@@ -17,7 +17,10 @@ export function MonthResult({ result }: { result: Result }): ReactElement {
       <IconTile icon="trending-up" tone="glass" size={36} />
       <Column gap={0} grow>
         <AppText variant="strong" tone="onSolid">
-          {t('reminders.result.sent', { count: result.textsSent + result.textsOpened, month })}
+          {t(result.textsOpened > 0 ? 'reminders.result.opened' : 'reminders.result.sent', {
+            count: result.textsSent + result.textsOpened,
+            month,
+          })}
         </AppText>
         <AppText variant="hint" tone="onPrimaryMuted">
           {t('reminders.result.paid', { count: result.duesPaid, amount: money(result.amountPaid) })}

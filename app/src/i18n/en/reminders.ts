@@ -9,6 +9,8 @@ export const reminders = {
   result: {
     sent_one: '{{count}} text sent in {{month}}',
     sent_other: '{{count}} texts sent in {{month}}',
+    opened_one: '{{count}} reminder in {{month}}',
+    opened_other: '{{count}} reminders in {{month}}',
     paid_zero: 'No due paid within 3 days yet',
     paid_one: '{{count}} due paid within 3 days: {{amount}}',
     paid_other: '{{count}} dues paid within 3 days: {{amount}}',
@@ -22,7 +24,7 @@ export const reminders = {
     cancelled: 'Cancelled',
     blocked: 'Blocked',
     ready: 'Ready to send',
-    opened: 'Sent by tap',
+    opened: 'Opened to send',
   },
   reasons: {
     paid: 'The due was paid.',
@@ -77,7 +79,7 @@ export const reminders = {
       failed: 'The reminder could not be sent.',
       invalid_phone: 'Reminders cannot go until the phone number is corrected.',
       broken_promise: 'The promised day has passed, and the fee is not paid.',
-      unpaid: 'The last follow-up has gone, and the fee is not paid.',
+      unpaid: 'The fee is overdue, and no more reminders will go for it.',
     },
   },
   promise: {

@@ -6,7 +6,7 @@ export const students = {
   archived: 'Archived',
   noPhone: 'No phone',
   badPhone: 'Check phone',
-  status: { overdue: 'Overdue', partial: 'Part paid', pending: 'Pending', paid: 'Paid up' },
+  status: { overdue: 'Overdue', partial: 'Partial', pending: 'Pending', paid: 'Paid up' },
   filter: {
     batch: 'Batch',
     everyBatch: 'All batches',

@@ -1,7 +1,7 @@
 import { monthOf, type Month } from '@fees/core/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HomeNotices } from '../../components/reminders/HomeNotices';
+import { HomeNotices, WaitingNotices } from '../../components/reminders/HomeNotices';
 import { DeletionNotice } from '../../components/settings/DeletionNotice';
 import { DueLine } from '../../components/totals/DueLine';
 import { FirstSteps } from '../../components/totals/FirstSteps';
@@ -69,6 +69,7 @@ export function HomePage(): ReactElement {
         <>
           <DeletionNotice />
           {!figures.setup.hasStudent && can('owner') ? <FirstSteps setup={figures.setup} /> : null}
+          <WaitingNotices />
           <FourFigures figures={figures} />
           <HomeNotices />
           <SectionHeading

@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { freePort } from '../../scripts/free-port';
-import { findKannel } from '../../scripts/programs';
+import { freePort } from '../../../scripts/free-port';
+import { findKannel } from '../../../scripts/programs';
 
-export const PATIENCE = { timeout: 30_000, interval: 100 };
+const PATIENCE = { timeout: 30_000, interval: 100 };
 
 const configuration = ([admin, boxes, network, sendsms]) => `
 group = core
@@ -80,12 +80,15 @@ export async function startKannel(folder) {
     'fakesmsc starting',
   );
 
+  // The fake network speaks in lines, so it prints each line of a plain text as a message.
+  const messages = () =>
+    [...phones().matchAll(/Got message \d+: <(.*)>$/gm)].map(([, line]) => line).join('\n');
+
   return {
     url: `http://127.0.0.1:${sendsms}/cgi-bin/sendsms`,
-    phones,
     /** All that this phone has received, with the parts of a long text joined. */
     receivedBy: (phone) =>
-      [...phones().matchAll(/Got message \d+: <\S+ (\S+) (\S+) (.*)>$/gm)]
+      [...messages().matchAll(/^\S+ (\+\d+) (\S+) ([^]*?)(?=\n\S+ \+\d+ |(?![^]))/gm)]
         .filter(([, to]) => to === phone)
         .map(([, , kind, payload]) => decode(kind, payload))
         .join(''),
