@@ -1,6 +1,13 @@
 import { addDays, earlier, firstDay, later, monthOf, type Day, type Month } from '../calendar';
 import { addDue, feeDueId, nextSeq, resumeFee, withdrawDue } from './entries';
-import { isBilled, isOneTime, payByWhenEntered, periodMonths, termsFor } from './periods';
+import {
+  discountOn,
+  isBilled,
+  isOneTime,
+  payByWhenEntered,
+  periodMonths,
+  termsFor,
+} from './periods';
 import { isUpcoming } from './status';
 import type { Due, DueTerms, Fee, Ledger, PlanBook, PlanTerms } from './types';
 
@@ -97,6 +104,16 @@ export function raiseDues(ledger: Ledger, plans: PlanBook, today: Day): Due[] {
   });
 }
 
+/** A fee holds only its latest discount. A due that was given another keeps it in a price change. */
+export function feeAsBilled(
+  fee: Fee,
+  plan: PlanTerms,
+  due: Pick<Due, 'listAmount' | 'discount'>,
+): Fee {
+  const isCurrent = isOneTime(plan) || due.discount === discountOn(fee, due.listAmount);
+  return isCurrent ? fee : { ...fee, discount: due.discount, discountPercent: null };
+}
+
 /** Carries a new price or discount into a fee's dues from `fromMonth` on, waived ones aside. */
 export function repriceDues(
   ledger: Ledger,
@@ -104,12 +121,14 @@ export function repriceDues(
   plan: PlanTerms,
   fromMonth: Month,
   today: Day,
+  cause: 'price' | 'discount',
 ): void {
   for (const due of ledger.dues) {
     const month = monthOf(due.dueDate);
     if (due.feeId !== fee.id || month < fromMonth) continue;
     if (due.waivedOn !== null || due.withdrawnOn !== null) continue;
-    const { listAmount, discount, amount } = withLowering(due, termsFor(fee, plan, month));
+    const billed = cause === 'price' ? feeAsBilled(fee, plan, due) : fee;
+    const { listAmount, discount, amount } = withLowering(due, termsFor(billed, plan, month));
     if (amount !== due.amount && !isUpcoming(due, today)) {
       const earlierRise = due.riseOn !== null && due.riseOn > due.payBy ? due.riseAmount : 0;
       due.riseAmount = Math.max(0, earlierRise + amount - due.amount);

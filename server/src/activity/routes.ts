@@ -46,22 +46,22 @@ export const activityRoutes: Route[] = [
   }),
   readRoute({
     method: 'GET',
-    path: '/students/:id/activity',
+    path: '/students/:studentId/activity',
     summary: "One student's activity and notes, newest first",
     need: 'member',
     query: pageQuery,
     answer: pageOf(activityEntry),
     handle: async (scope, { params, query }) =>
-      listActivity(scope, query, (await scope.find('students', params.id)).id),
+      listActivity(scope, query, (await scope.find('students', params.studentId)).id),
   }),
   changeRoute({
     method: 'POST',
-    path: '/students/:id/notes',
+    path: '/students/:studentId/notes',
     summary: "Add a note to a student's activity",
     need: 'students',
     body: newNote,
     handle: async (change, { params, body }) => {
-      const student = await change.find('students', params.id);
+      const student = await change.find('students', params.studentId);
       const need = change.can('payments') && !body.forAllStaff ? 'payments' : 'member';
       change.log({ action: NOTE_ACTION, detail: body.text, need, studentId: student.id });
     },

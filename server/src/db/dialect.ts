@@ -7,6 +7,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
+import { times } from 'lodash-es';
 import type { Db } from './schema';
 
 export function isSqlite<Schema>(db: Kysely<Schema>): boolean {
@@ -55,6 +56,14 @@ export function isAmong(db: Db, column: string, values: readonly string[]): Expr
   return isSqlite(db)
     ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
     : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+}
+
+/** `(?, ?), (?, ?)`: the parameters of so many rows. */
+export function placeholders(db: Db, rows: number, columns: number): string {
+  const mark = isSqlite(db) ? () => '?' : (index: number) => `$${index + 1}`;
+  const row = (at: number): string =>
+    times(columns, (column) => mark(at * columns + column)).join();
+  return times(rows, (at) => `(${row(at)})`).join();
 }
 
 /** A plain substring test: `%` and `_` in what the user typed are just characters. */

@@ -1,5 +1,6 @@
-import { chunk } from 'lodash-es';
-import { isAmong } from './dialect';
+import { CompiledQuery } from 'kysely';
+import { chunk, memoize } from 'lodash-es';
+import { isAmong, placeholders } from './dialect';
 import type { Db, RecordTable, Tables } from './schema';
 
 const ROWS_PER_INSERT = 100;
@@ -8,16 +9,19 @@ const ROWS_PER_INSERT = 100;
 type AnyRow = Record<string, unknown>;
 const untyped = (db: Db): ReturnType<typeof db.withTables<{ table: AnyRow }>> => db.withTables();
 
+/** Written as text, since Kysely takes longer to build a many-row insert than a database to run it. */
 export async function insertRows<Name extends keyof Tables>(
   db: Db,
   table: Name,
   rows: readonly Tables[Name][],
 ): Promise<void> {
-  for (const some of chunk(rows, ROWS_PER_INSERT)) {
-    await untyped(db)
-      .insertInto(table as 'table')
-      .values(some as unknown as AnyRow[])
-      .execute();
+  const columns = Object.keys(rows[0] ?? {});
+  const head = `insert into "${table}" ("${columns.join('", "')}") values `;
+  const statement = memoize((count: number) => head + placeholders(db, count, columns.length));
+  for (const some of chunk(rows as unknown as AnyRow[], ROWS_PER_INSERT)) {
+    const values: unknown[] = [];
+    for (const row of some) for (const column of columns) values.push(row[column]);
+    await db.executeQuery(CompiledQuery.raw(statement(some.length), values));
   }
 }
 

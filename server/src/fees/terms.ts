@@ -73,7 +73,7 @@ export async function changeFeeTerms(change: Change, feeId: string, input: FeeEd
     const from = isOneTime(plan) ? monthOf(fee.startDate) : discountFrom;
     const billed = (): number => sumOf(dues, (due) => (isUpcoming(due, today) ? 0 : due.amount));
     const billedBefore = billed();
-    if (setsDiscount) repriceDues(ledger, fee, plan, from, today);
+    if (setsDiscount) repriceDues(ledger, fee, plan, from, today, 'discount');
     if (billed() < billedBefore && !change.can('owner'))
       throw forbidden('Only the owner can lower dues of months that have begun.');
     const words = discountWords(change, fee);

@@ -1,4 +1,5 @@
 import { attempt, isError, mapValues, merge, uniq } from 'lodash-es';
+import { smsSize } from '@fees/core/reminders/segments';
 import type { Channel } from '@fees/core/api/institutes';
 import { exchange, type Exchange, type Outgoing } from './exchange';
 import { fillText, fillTree, placeholdersIn, textAt, type Values } from './fields';
@@ -9,8 +10,6 @@ import { REPORTS_PATH, signMessage } from './signature';
 
 /** A proxy gives these when the gateway behind it went silent, perhaps after taking the text. */
 const LOST_BEHIND_PROXY = [502, 504];
-
-const needsUnicode = (body: string): boolean => /[^\n\r -_a-~]/.test(body);
 
 function encodeFields(fields: unknown): URLSearchParams {
   return new URLSearchParams(
@@ -24,7 +23,7 @@ function encodeFields(fields: unknown): URLSearchParams {
 function buildRequest(settings: ChannelSettings, values: Values, variables: string[]): Outgoing {
   const { method, query, form, json, nonLatin } = settings;
   const main = json ?? form ?? query;
-  const extra = needsUnicode(values.body ?? '') ? nonLatin : {};
+  const extra = smsSize(values.body ?? '').unicode ? nonLatin : {};
   const fill = (fields: object): unknown =>
     fillTree(fields === main ? merge({}, fields, extra) : fields, values, variables);
 

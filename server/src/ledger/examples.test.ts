@@ -128,6 +128,22 @@ describe('1,500 a month, due on the 5th, late fee 100', () => {
     expect(await owner.get(`/students/${student.id}`)).toMatchObject({ overdue: rupees(100) });
   });
 
+  it("keeps this month's own discount when this month is repriced", async () => {
+    const owner = await server.owner();
+    const student = await owner.addStudent({ discount: rupees(100) });
+    await server.moveTo('2027-03-03 10:00');
+    const [fee] = await owner.all(`/students/${student.id}/fees`);
+    await owner.patch(`/fees/${fee.id}`, { discount: rupees(500), discountFrom: '2027-04' });
+    await owner.post(`/fee-plans/${fee.feePlanId}/prices`, {
+      amount: rupees(1800),
+      fromMonth: '2027-03',
+    });
+    expect(await summary(owner, student)).toEqual([
+      '2027-03-05 pending 1700',
+      '2027-04-05 pending 1300',
+    ]);
+  });
+
   it('queues a reminder, and cancels it on payment', async () => {
     const owner = await server.owner();
     const student = await owner.addStudent();

@@ -138,6 +138,7 @@ export const nightlyJob: Job = {
       .select(['id', 'timeZone'])
       .where('nextNightAt', '<=', clock.now())
       .execute();
+    const began = performance.now();
     await pLimit(jobConcurrency(db)).map(institutes, async ({ id, timeZone }) => {
       if (signal.aborted) return;
       try {
@@ -155,5 +156,7 @@ export const nightlyJob: Job = {
       }
       await yieldToRequests();
     });
+    const ms = Math.round(performance.now() - began);
+    if (!services.demo) log.info({ institutes: institutes.length, ms }, 'The night is done.');
   },
 };

@@ -77,7 +77,10 @@ export async function feesOn(scope: Scope, planId: string): Promise<StudentFee[]
   });
 }
 
-export type DueOutline = Pick<Due, 'amount' | 'loweredTo' | 'waivedOn'> & { month: Month };
+export type DueOutline = Pick<
+  Due,
+  'amount' | 'loweredTo' | 'listAmount' | 'discount' | 'waivedOn'
+> & { month: Month };
 
 /** A plan's dues from a month on, by fee id. */
 export async function duesFrom(
@@ -87,12 +90,12 @@ export async function duesFrom(
 ): Promise<Map<string, DueOutline[]>> {
   const groups = await scope
     .from('dues')
-    .select(['dueDate', 'amount', 'loweredTo', 'waivedOn'])
+    .select(['dueDate', 'amount', 'loweredTo', 'listAmount', 'discount', 'waivedOn'])
     .select(sql<string>`string_agg("feeId", ',')`.as('feeIds'))
     .where('dueDate', '>=', firstDay(month))
     .where('feePlanId', '=', planId)
     .where('withdrawnOn', 'is', null)
-    .groupBy(['dueDate', 'amount', 'loweredTo', 'waivedOn'])
+    .groupBy(['dueDate', 'amount', 'loweredTo', 'listAmount', 'discount', 'waivedOn'])
     .execute();
   const byFee = new Map<string, DueOutline[]>();
   for (const { feeIds, dueDate, ...amounts } of groups) {

@@ -3,7 +3,7 @@ import type { FeePlan, PlanImpact, PriceChange } from '@fees/core/api/plans';
 import { formatMonth, type Month } from '@fees/core/calendar';
 import { termsFor } from '@fees/core/ledger/periods';
 import { nextBilledMonth } from '@fees/core/ledger/planMoves';
-import { repriceDues } from '@fees/core/ledger/schedule';
+import { feeAsBilled, repriceDues } from '@fees/core/ledger/schedule';
 import type { Fee } from '@fees/core/ledger/types';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
@@ -52,9 +52,11 @@ export async function workOutPrice(
     let next =
       nextMonth && status === 'active' ? { was: was(nextMonth), is: is(nextMonth) } : NOTHING;
     for (const due of duesOf.get(id) ?? []) {
+      const billed = feeAsBilled(alike, before, due);
+      const amount = billed === alike ? is(due.month) : termsFor(billed, after, due.month).amount;
       const amounts = due.waivedOn
         ? NOTHING
-        : { was: due.amount, is: Math.min(is(due.month), due.loweredTo ?? Infinity) };
+        : { was: due.amount, is: Math.min(amount, due.loweredTo ?? Infinity) };
       if (due.month === nextMonth) next = amounts;
       withDues.add(studentId);
       if (amounts.is === amounts.was) continue;
@@ -88,7 +90,8 @@ export async function changePrice(
     .execute();
   await changeLedgers(change, await change.findAll('students', studentIds), (ledger) => {
     for (const fee of ledger.fees) {
-      if (fee.feePlanId === planId) repriceDues(ledger, fee, after, price.fromMonth, change.today);
+      if (fee.feePlanId === planId)
+        repriceDues(ledger, fee, after, price.fromMonth, change.today, 'price');
     }
   });
   change.log({

@@ -23,13 +23,15 @@ async function settleText(
 ): Promise<boolean> {
   const { db } = change;
   await db.updateTable('texts').set({ status, error }).where('id', '=', text.id).execute();
+  // A refusal that is reported before the gateway has answered is retried like any other.
+  const isRefusal = mayRetry ?? (status === 'failed' && text.status === 'sending');
   const before = await db
     .selectFrom('reminders')
     .selectAll()
     .where('textId', '=', text.id)
     .execute();
   const after = before.map((row): ReminderRow => {
-    const wait = mayRetry ? RETRY_AFTER_MINUTES[row.attempts - 1] : undefined;
+    const wait = isRefusal ? RETRY_AFTER_MINUTES[row.attempts - 1] : undefined;
     if (wait === undefined) return { ...row, status, reason: null };
     return { ...row, status: 'queued', sendAt: addMs(change.now, wait * MINUTE_MS) };
   });
