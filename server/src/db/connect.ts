@@ -6,19 +6,39 @@ import {
   SqliteAdapter,
   SqliteDialect,
   type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
 
+/** Building rows here is twice as fast as the driver's own way, which sets each field from C++. */
+function withQuickRows(statement: Database.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown): object => {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at++) row[names[at] as string] = (values as unknown[])[at];
+    return row;
+  };
+  return {
+    reader: true,
+    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 /** Kysely prepares a statement anew for each query, which costs more than most queries do. */
 function reusingStatements(database: Database.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     maxSize: 500_000,
     sizeCalculation: (_statement, text) => text.length,
     // Taking the write lock at once makes a second process wait its turn instead of failing.
-    memoMethod: (text) => database.prepare(text === 'begin' ? 'begin immediate' : text),
+    memoMethod: (text) =>
+      withQuickRows(database.prepare(text === 'begin' ? 'begin immediate' : text)),
   });
   return {
     close: () => database.close(),
@@ -44,6 +64,8 @@ export function openSqlite(file: string): Db {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('cache_size = -32000');
+  // A night writes the same index pages again and again, so fewer checkpoints copy far less.
+  database.pragma('wal_autocheckpoint = 8000');
   const dialect = new SqliteDialect({ database: reusingStatements(database) });
   dialect.createAdapter = () => new AtomicMigrations();
   return new Kysely<Tables>({ dialect });

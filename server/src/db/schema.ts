@@ -58,6 +58,8 @@ export interface InstituteRow {
   /** A restore starts a new series, because numbers after the backup were already handed out. */
   receiptSeries: string;
   lastReceipt: number;
+  /** Replaced whenever the sums of a month that has ended change. */
+  pastStamp: string;
   nextNightAt: Instant;
   nextDigestAt: Instant;
   /** How many texts went to the gateway on `textsOn`, for the daily limit. */

@@ -74,6 +74,7 @@ export function createInstitute(
       ownerId: userId,
       receiptSeries: '',
       lastReceipt: 0,
+      pastStamp: newId(),
       nextNightAt: nextMidnight(now, input.timeZone),
       nextDigestAt: nextDigestAt(now, {
         reminderHour: input.reminderHour ?? 9,

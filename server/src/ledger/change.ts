@@ -6,6 +6,7 @@ import type { StudentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
 import { loadPlanBook } from '../plans/book';
+import { forgetPastIfChanged } from '../totals/closedMonths';
 import { loadLedgers, workingCopy, type StoredLedger, type StudentLedger } from './load';
 import { syncReminders } from './reminders';
 import { saveLedgers, storedForm, type LedgerDiff } from './save';
@@ -72,11 +73,16 @@ export async function commitReworks(
   change: Change,
   plans: PlanBook,
   reworks: readonly Rework[],
+  { isNight = false } = {},
 ): Promise<void> {
   await saveLedgers(change.db, reworks);
+  await forgetPastIfChanged(change, reworks);
   const debtors = reworks.map(({ before, after, raisedByNight }) => {
     const wasOpen = new Set(before.dues.filter((due) => due.unsettled > 0).map(({ id }) => id));
-    const dues = after.dues.filter((due) => due.unsettled > 0 || wasOpen.has(due.id));
+    // A night neither settles nor moves a due that was there before it.
+    const dues = after.dues.filter((due) =>
+      isNight ? raisedByNight.has(due.id) : due.unsettled > 0 || wasOpen.has(due.id),
+    );
     return { student: after.student, fees: after.fees, dues, raisedByNight };
   });
   await syncReminders(change, plans, debtors);

@@ -24,7 +24,7 @@ import { loadLedgers, loadSchedules } from './load';
 
 // Sized so that one transaction holds up a request for a few hundredths of a second at most.
 const RAISES_AT_ONCE = 250;
-const REPLAYS_AT_ONCE = 25;
+const REPLAYS_AT_ONCE = 20;
 const RETRY_MS = 5 * MINUTE_MS;
 
 export const nextMidnight = (now: Instant, timeZone: string): Instant =>
@@ -50,7 +50,7 @@ async function raiseWithoutHistory(
     const [old, fresh] = [before.student.nextLateFeeOn, after.student.nextLateFeeOn];
     after.student.nextLateFeeOn = old && fresh ? earlier(old, fresh) : (old ?? fresh);
   }
-  await commitReworks(change, plans, simple);
+  await commitReworks(change, plans, simple, { isNight: true });
   return others.map(({ before }) => before.student);
 }
 
@@ -73,6 +73,7 @@ async function replaySome(change: Change, ids: string[]): Promise<void> {
     change,
     plans,
     stored.map((ledger) => rework(change, plans, ledger)),
+    { isNight: true },
   );
 }
 

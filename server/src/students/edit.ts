@@ -4,6 +4,7 @@ import { joinBatch, leaveBatch } from '../batches/members';
 import type { StudentRow } from '../db/schema';
 import { conflict } from '../http/errors';
 import type { Change } from '../institutes/change';
+import { forgetPast } from '../totals/closedMonths';
 import { IS_LIVE } from '../ledger/queries';
 import { replanReminders } from '../ledger/reminders';
 import { contactColumns } from './create';
@@ -69,5 +70,6 @@ export async function deleteStudent(change: Change, studentId: string): Promise<
       `${name} has payments, so deleting would change past totals. Archive the student instead.`,
     );
   await change.delete('students').where('id', '=', studentId).execute();
+  await forgetPast(change);
   change.log({ action: 'student.deleted', detail: `Deleted ${name}.`, need: 'member' });
 }

@@ -11,6 +11,7 @@ import { fetchPage } from '../db/paging';
 import type { Tables } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import { IS_LIVE } from '../ledger/queries';
+import { remembered } from './closedMonths';
 import { studentsMatching } from './dueFilter';
 import { COUNT, spanOf, sum, tally, within, type Span, type Tally } from './sums';
 
@@ -25,7 +26,7 @@ export const paymentsIn = (scope: Scope, span: Span): PaymentsQuery =>
     .where(within(sql.ref('payments.paidOn'), span));
 
 export const collectedIn = (scope: Scope, span: Span): Promise<Tally> =>
-  tally(paymentsIn(scope, span), PAID);
+  remembered(scope, 'collected', span, () => tally(paymentsIn(scope, span), PAID));
 
 export async function refundedIn(scope: Scope, span: Span): Promise<Money> {
   const refunds = scope.from('refunds').where(within(sql.ref('refundedOn'), span));

@@ -3,9 +3,10 @@ import type { Statement } from '@fees/core/api/totals';
 import { addDays, firstDay, type Day, type Month } from '@fees/core/calendar';
 import type { Money } from '@fees/core/money';
 import type { Scope } from '../institutes/scope';
+import { remembered } from './closedMonths';
 import { collectedIn, refundedIn } from './collected';
 import { DUE_DATE } from './dueFilter';
-import { spanOf, sum, sumWhere, within, type Span } from './sums';
+import { spanOf, sum, sumWhere, tally, within, type Span } from './sums';
 
 type Movements = Omit<Statement, 'owedAtStart' | 'owedAtEnd'>;
 
@@ -18,30 +19,39 @@ export const IS_BILLED = sql<SqlBool>`"dues"."kind" <> 'opening'`;
 const laterOf = (a: Expression<unknown>, b: Expression<unknown>): RawBuilder<Day> =>
   sql`(case when ${a} > ${b} then ${a} else ${b} end)`;
 
-export async function billedIn(
+export function billedIn(
   scope: Scope,
   span: Span,
 ): Promise<Pick<Statement, 'billed' | 'broughtIn'>> {
-  const { charged, billed } = await scope
-    .from('dues')
-    .select([sum(AMOUNT).as('charged'), sumWhere(AMOUNT, IS_BILLED).as('billed')])
-    .where(within(DUE_DATE, span))
-    .executeTakeFirstOrThrow();
-  return { billed, broughtIn: charged - billed };
+  return remembered(scope, 'billed', span, async () => {
+    const { charged, billed } = await scope
+      .from('dues')
+      .select([sum(AMOUNT).as('charged'), sumWhere(AMOUNT, IS_BILLED).as('billed')])
+      .where(within(DUE_DATE, span))
+      .executeTakeFirstOrThrow();
+    return { billed, broughtIn: charged - billed };
+  });
+}
+
+function lateFeesIn(scope: Scope, span: Span): Promise<{ arisen: Money; waived: Money }> {
+  const arose = sql.ref('lateFeeOn');
+  const letGo = laterOf(sql.ref('lateFeeWaivedOn'), arose);
+  return remembered(scope, 'lateFees', span, async () => {
+    const arisen = scope.from('dues').where(within(arose, span));
+    const waived = scope
+      .from('dues')
+      .where('lateFeeWaivedOn', '<=', span[1])
+      .where(within(letGo, span));
+    return {
+      arisen: (await tally(arisen, sql`"lateFeeApplied" + "lateFeeWaived"`)).total,
+      waived: (await tally(waived, sql.ref('lateFeeWaived'))).total,
+    };
+  });
 }
 
 /** A late fee counts on the day it arose, and nothing is waived before it is owed. */
 async function movementsIn(scope: Scope, span: Span): Promise<Movements> {
-  const arose = sql.ref('lateFeeOn');
-  const letGo = laterOf(sql.ref('lateFeeWaivedOn'), arose);
-  const late = await scope
-    .from('dues')
-    .select([
-      sumWhere(sql`"lateFeeApplied" + "lateFeeWaived"`, within(arose, span)).as('arisen'),
-      sumWhere(sql.ref('lateFeeWaived'), within(letGo, span)).as('waived'),
-    ])
-    .where('lateFeeOn', '<=', span[1])
-    .executeTakeFirstOrThrow();
+  const late = await lateFeesIn(scope, span);
   const { waived } = await scope
     .from('dues')
     .select(sum(sql.ref('waivedAmount')).as('waived'))

@@ -60,6 +60,7 @@ create table institutes (
   ownerId text not null references users (id),
   receiptSeries text not null,
   lastReceipt integer not null,
+  pastStamp text not null,
   nextNightAt text not null,
   nextDigestAt text not null,
   textsCount integer not null,
@@ -243,9 +244,11 @@ create table dues (
   unsettled bigint not null check (unsettled >= 0)
 );
 create index dues_by_student on dues (studentId, dueDate);
-create index dues_by_date on dues (instituteId, dueDate, amount, kind);
+create index dues_by_date on dues (instituteId, dueDate, amount, kind, studentId, paidAmount, waivedAmount, unsettled);
 create index dues_open on dues (instituteId, payBy, dueDate, unsettled, id) where unsettled > 0;
-create index dues_late on dues (instituteId, lateFeeOn, lateFeeApplied, lateFeeWaived, lateFeeWaivedOn) where lateFeeOn is not null;
+create index dues_open_by_student on dues (studentId, dueDate, payBy, paidAmount, unsettled, waivedOn) where unsettled > 0;
+create index dues_late on dues (instituteId, lateFeeOn, lateFeeApplied, lateFeeWaived) where lateFeeOn is not null;
+create index dues_late_waived on dues (instituteId, lateFeeWaivedOn) where lateFeeWaivedOn is not null;
 create index dues_waived on dues (instituteId, waivedOn, dueDate, waivedAmount) where waivedOn is not null;
 
 create table payments (
