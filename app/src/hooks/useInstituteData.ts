@@ -12,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { instituteApi, type Api } from '../services/http';
 import { instituteKey, KEPT_ON_DEVICE, queryClient } from '../services/queryClient';
+import { useInSight } from './useInSight';
 import { useMembership } from './useMembership';
 
 export interface ReadOptions {
@@ -36,11 +37,13 @@ function useScope(
   { enabled = true, persist, keepPrevious, staleMs }: ReadOptions,
 ): Scope {
   const { instituteId } = useMembership();
+  const inSight = useInSight();
   return {
     api: instituteApi(instituteId),
     options: {
       queryKey: [...instituteKey(instituteId), ...key],
-      enabled,
+      // A covered screen keeps its figures, and reads them again when it is next seen.
+      enabled: enabled && inSight,
       ...(keepPrevious && { placeholderData: keepPreviousData }),
       ...(staleMs && { staleTime: staleMs }),
       ...(persist && KEPT_ON_DEVICE),
@@ -90,7 +93,7 @@ export async function readAllPages<Item>(
 export const refreshInstitute = (instituteId: string): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: instituteKey(instituteId) });
 
-/** One change can move any total, so every query of the institute is refreshed after it. */
+/** One change can move any total, so every query of the institute is stale after it. */
 export function useInstituteMutation<Answer, Input = void>(
   write: (api: Api, input: Input) => Promise<Answer>,
 ): UseMutationResult<Answer, Error, Input> {

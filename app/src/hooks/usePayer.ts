@@ -5,8 +5,8 @@ import type { Ledger, PaymentMethod } from '@fees/core/ledger/types';
 import { sumOf, type Money } from '@fees/core/money';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { usePayerDirectory } from './usePayerDirectory';
 import { usePayerLedger, useWaitingPayments, type WaitingPayment } from './usePayments';
+import { useWholeRoster } from './useRoster';
 import { useToday } from './useToday';
 
 /** How long the form waits for current figures before it opens with those on the device. */
@@ -18,7 +18,7 @@ export interface Payer {
   /** Owed now, less the payments that wait to sync. */
   balance: Money;
   method: PaymentMethod;
-  /** Missing when only the payer directory is on the device. */
+  /** Missing when only the roster is on the device. */
   ledger?: Ledger;
   earlierPayments: (PayerLedger['payments'][number] | WaitingPayment)[];
   waitingAmount: Money;
@@ -28,10 +28,10 @@ export interface Payer {
 export function usePayer(studentId: string): { payer?: Payer; query: UseQueryResult<PayerLedger> } {
   const today = useToday();
   const query = usePayerLedger(studentId);
-  const directory = usePayerDirectory();
-  const listed = directory.data?.pages[0]?.items.find(({ id }) => id === studentId);
+  const roster = useWholeRoster();
+  const listed = roster.data?.pages[0]?.items.find(({ id }) => id === studentId);
   // Offline, a ledger left over from earlier must not outrank a newer balance.
-  const isLeftOver = query.isPaused && query.dataUpdatedAt < directory.dataUpdatedAt;
+  const isLeftOver = query.isPaused && query.dataUpdatedAt < roster.dataUpdatedAt;
   const stored = isLeftOver ? undefined : query.data;
   const waiting = useWaitingPayments().filter((payment) => payment.studentId === studentId);
 

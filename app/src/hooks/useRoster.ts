@@ -9,18 +9,21 @@ import { usePagedQuery, type PagedQuery } from './useInstituteData';
 const BACKGROUND_STALE_MS = 5 * MINUTE_MS;
 const ON_SCREEN_STALE_MS = MINUTE_MS;
 
-const useWholeRoster = (staleMs: number): PagedQuery<Page<RosterEntry>> =>
+export const useWholeRoster = (staleMs = BACKGROUND_STALE_MS): PagedQuery<Page<RosterEntry>> =>
   usePagedQuery(['roster'], getRoster, { persist: true, staleMs });
 
 /** Mounted with the app, so that every batch and student is there offline, opened or not. */
 export function useOfflineRosters(): void {
-  useWholeRoster(BACKGROUND_STALE_MS);
+  useWholeRoster();
   useBatches(BACKGROUND_STALE_MS);
 }
 
 /** A list drawn from the students kept on the device. Memoise `pick`. */
-export function useRoster<Item>(pick: (everyone: RosterEntry[]) => Item[]): PagedQuery<Page<Item>> {
-  const roster = useWholeRoster(ON_SCREEN_STALE_MS);
+export function useRoster<Item>(
+  pick: (everyone: RosterEntry[]) => Item[],
+  staleMs = ON_SCREEN_STALE_MS,
+): PagedQuery<Page<Item>> {
+  const roster = useWholeRoster(staleMs);
   const { data } = roster;
   const picked = useMemo(
     () =>

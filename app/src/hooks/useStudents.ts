@@ -8,7 +8,6 @@ import type {
 } from '@fees/core/api/students';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { studentMatcher } from '@fees/core/search';
-import keyBy from 'lodash/keyBy';
 import { useCallback } from 'react';
 import {
   addStudent,
@@ -24,10 +23,9 @@ import {
   usePagedQuery,
   type PagedQuery,
 } from './useInstituteData';
-import { usePayerDirectory } from './usePayerDirectory';
 import { useRoster } from './useRoster';
 
-/** Offline, only what the roster and the payer directory hold is known. */
+/** Offline, only what the roster holds is known. */
 export type ListedStudent = RosterEntry & Partial<Student>;
 
 /** The server's list, or the same list from the device while the server is out of reach. */
@@ -39,18 +37,15 @@ export function useStudents(filter: StudentFilter = {}): PagedQuery<Page<ListedS
     { keepPrevious: true },
   );
   const isOutOfReach = served.isPaused || (served.isError && !served.data);
-  const payers = usePayerDirectory().data;
   const pick = useCallback(
     (everyone: RosterEntry[]): ListedStudent[] => {
       if (!isOutOfReach) return [];
-      const standings = keyBy(payers?.pages[0]?.items, 'id');
       return everyone
         .filter((one) => one.status === status && (!batchId || one.batchIds.includes(batchId)))
         .filter(studentMatcher(search))
-        .map((one): ListedStudent => ({ ...standings[one.id], ...one }))
         .filter((one) => !feeStatus || one.feeStatus === feeStatus);
     },
-    [isOutOfReach, payers, search, batchId, feeStatus, status],
+    [isOutOfReach, search, batchId, feeStatus, status],
   );
   const kept = useRoster(pick);
   if (!isOutOfReach || !kept.data) return served;

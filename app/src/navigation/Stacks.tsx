@@ -12,7 +12,6 @@ import { refreshInstitute } from '../hooks/useInstituteData';
 import { useMe } from '../hooks/useMe';
 import { useCan, useMembership } from '../hooks/useMembership';
 import { useDeviceNotifications } from '../hooks/useOwnerAlerts';
-import { usePayerDirectory } from '../hooks/usePayerDirectory';
 import { useOfflineRosters } from '../hooks/useRoster';
 import { useToday } from '../hooks/useToday';
 import { CreateInstitutePage } from '../screens/auth/CreateInstitutePage';
@@ -79,7 +78,6 @@ function useRefreshWhenDayTurns(): void {
 export function InstituteStack(): ReactElement {
   const can = useCan();
   useRefreshWhenDayTurns();
-  usePayerDirectory();
   useDeviceNotifications();
   useOfflineRosters();
   return (

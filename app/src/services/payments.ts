@@ -1,6 +1,4 @@
-import type { Page } from '@fees/core/api/common';
 import type {
-  DirectoryEntry,
   NewRefund,
   PayerLedger,
   Payment,
@@ -18,9 +16,6 @@ export const getReceipt = (api: Api, paymentId: string): Promise<Receipt> =>
 
 export const deletePayment = (api: Api, paymentId: string): Promise<Payment> =>
   api.delete(paymentPath(paymentId));
-
-export const getPayerDirectory = (api: Api): Promise<Page<DirectoryEntry>> =>
-  api.get('/payer-directory');
 
 export const getPayerLedger = (api: Api, studentId: string): Promise<PayerLedger> =>
   api.get(`/students/${studentId}/payer-ledger`);

@@ -140,17 +140,3 @@ export const payerLedger = z.object({
   refunds: z.array(ledgerEntry.extend({ refundedOn: z.string() })),
 });
 export type PayerLedger = z.output<typeof payerLedger>;
-
-const directoryEntry = z.object({
-  id: z.string(),
-  name: z.string(),
-  payerName: z.string(),
-  payerPhone: z.string(),
-  status: z.enum(['active', 'archived']),
-  balance: z.number(),
-  overdue: z.number(),
-});
-export type DirectoryEntry = z.output<typeof directoryEntry>;
-
-/** Every student on one page, small enough to keep on a phone and search offline. */
-export const payerDirectory = pageOf(directoryEntry);

@@ -61,7 +61,7 @@ const studentFilter = z.object({
 export type StudentFilter = z.output<typeof studentFilter>;
 export const studentQuery = pageQuery.extend(studentFilter.shape);
 
-/** What a phone keeps of every student, for rosters and search without a connection. */
+/** What a phone keeps of every student, for rosters, search and payments without a connection. */
 export const rosterEntry = student.pick({
   id: true,
   name: true,
@@ -69,5 +69,8 @@ export const rosterEntry = student.pick({
   payerPhone: true,
   status: true,
   batchIds: true,
+  balance: true,
+  overdue: true,
+  feeStatus: true,
 });
 export type RosterEntry = z.output<typeof rosterEntry>;

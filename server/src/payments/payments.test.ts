@@ -146,7 +146,7 @@ it('lists every payer with what is owed now, archived students last', async () =
   await owner.pay(other, 500);
   await owner.post(`/students/${student.id}/archive`);
   await (await server.owner()).addStudent();
-  expect((await owner.get('/payer-directory')).items).toMatchObject([
+  expect((await owner.get('/roster')).items).toMatchObject([
     { name: 'Zoya Khan', balance: rupees(1000), overdue: 0 },
     { name: 'Asha Rao', balance: rupees(1600), overdue: rupees(1600), status: 'archived' },
   ]);

@@ -2,7 +2,6 @@ import { clientId, pageQuery } from '@fees/core/api/common';
 import {
   newPayment,
   newRefund,
-  payerDirectory,
   payerLedger,
   payment,
   paymentCorrection,
@@ -13,7 +12,6 @@ import {
 import { invalid } from '../http/errors';
 import { changeRoute, readRoute, type Route } from '../http/route';
 import { correctPayment, voidPayment } from './correct';
-import { listPayers } from './directory';
 import { recordPayment } from './record';
 import { recordRefund, undoRefund } from './refunds';
 import { describeHistory, describePayerLedger, describeReceipt } from './views';
@@ -67,14 +65,6 @@ export const paymentRoutes: Route[] = [
     query: pageQuery,
     answer: paymentHistory,
     handle: (scope, { params, query }) => describeHistory(scope, params.studentId, query),
-  }),
-  readRoute({
-    method: 'GET',
-    path: '/payer-directory',
-    summary: 'Every student with what they owe, on one page, for recording payments offline',
-    need: 'payments',
-    answer: payerDirectory,
-    handle: async (scope) => ({ items: await listPayers(scope), nextCursor: null }),
   }),
   readRoute({
     method: 'GET',

@@ -1,7 +1,6 @@
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
-import { groupBy } from 'lodash-es';
 import type { Page, PageQuery } from '@fees/core/api/common';
-import type { RosterEntry, Student, StudentFilter } from '@fees/core/api/students';
+import type { Student, StudentFilter } from '@fees/core/api/students';
 import { lastDay, monthOf } from '@fees/core/calendar';
 import type { FeeStatus } from '@fees/core/ledger/status';
 import { searchTerms } from '@fees/core/search';
@@ -59,22 +58,4 @@ export async function listStudents(
     keyOf: ({ sortName, id }) => [sortName, id],
   });
   return { items: await describeStudents(scope, items), nextCursor };
-}
-
-export async function listRoster(scope: Scope): Promise<RosterEntry[]> {
-  const places = groupBy(
-    await scope.from('batchStudents').select(['studentId', 'batchId']).execute(),
-    'studentId',
-  );
-  const students = await scope
-    .from('students')
-    .select(['id', 'name', 'payerName', 'payerPhone', 'status'])
-    .orderBy('status')
-    .orderBy('sortName')
-    .orderBy('id')
-    .execute();
-  return students.map((row) => ({
-    ...row,
-    batchIds: (places[row.id] ?? []).map(({ batchId }) => batchId),
-  }));
 }

@@ -12,7 +12,8 @@ import { changeRoute, readRoute, type Route } from '../http/route';
 import { archiveStudent, restoreStudent } from './archive';
 import { createStudents } from './create';
 import { deleteStudent, editStudent } from './edit';
-import { listRoster, listStudents } from './list';
+import { listStudents } from './list';
+import { listRoster } from './roster';
 import { describeStudent } from './views';
 
 const setsAmounts = (input: NewStudent): boolean =>

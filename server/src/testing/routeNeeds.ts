@@ -121,7 +121,6 @@ export const EXPECTED = {
   'GET I/payments/:id': ['payments'],
   'PATCH I/payments/:id': ['payments', () => ({ body: { amount: AMOUNT } })],
   'DELETE I/payments/:id': ['payments'],
-  'GET I/payer-directory': ['payments'],
   'GET I/students/:id/payments': ['payments'],
   'GET I/students/:id/payer-ledger': ['payments'],
   'POST I/students/:id/refunds': ['owner', (ids) => ({ ids: { students: ids.inCredit }, body: { ...CASH, refundedOn: TODAY } })],

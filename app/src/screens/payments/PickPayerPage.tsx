@@ -1,19 +1,23 @@
-import type { DirectoryEntry } from '@fees/core/api/payments';
+import type { RosterEntry } from '@fees/core/api/students';
 import { sumOf } from '@fees/core/money';
-import { useState, type ReactElement } from 'react';
+import { studentMatcher } from '@fees/core/search';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListPage, RowCard, SearchBox, type BadgeProps } from '../../components/ui';
 import { useCan, useMoney } from '../../hooks/useMembership';
-import { usePayerSearch } from '../../hooks/usePayerDirectory';
 import { useWaitingPayments } from '../../hooks/usePayments';
+import { useRoster } from '../../hooks/useRoster';
 import { useGo } from '../../navigation/useGo';
 
-function PayerChoice({ student }: { student: DirectoryEntry }): ReactElement {
+/** The list shows balances, which another phone may have changed. */
+const BALANCES_STALE_MS = 10_000;
+
+function PayerChoice({ student }: { student: RosterEntry }): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const money = useMoney();
   const waiting = useWaitingPayments().filter(({ studentId }) => studentId === student.id);
-  const owed = student.balance - sumOf(waiting, ({ amount }) => amount);
+  const owed = (student.balance ?? 0) - sumOf(waiting, ({ amount }) => amount);
 
   function badge(): BadgeProps | undefined {
     if (waiting.length > 0) return { label: t('outbox.waiting'), tone: 'info' };
@@ -40,7 +44,10 @@ export function PickPayerPage(): ReactElement {
   const go = useGo();
   const can = useCan();
   const [search, setSearch] = useState('');
-  const students = usePayerSearch(search);
+  const students = useRoster(
+    useCallback((everyone: RosterEntry[]) => everyone.filter(studentMatcher(search)), [search]),
+    BALANCES_STALE_MS,
+  );
   return (
     <ListPage
       title={t('payments.pick.title')}

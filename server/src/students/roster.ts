@@ -1,12 +1,12 @@
 import { groupBy } from 'lodash-es';
-import type { DirectoryEntry } from '@fees/core/api/payments';
+import type { RosterEntry } from '@fees/core/api/students';
 import { lastDay, monthOf } from '@fees/core/calendar';
 import { standingOf } from '@fees/core/ledger/status';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
 
 /** Active students by name, then archived ones, who can still pay their arrears. */
-export async function listPayers(scope: Scope): Promise<DirectoryEntry[]> {
+export async function listRoster(scope: Scope): Promise<RosterEntry[]> {
   const students = await scope
     .from('students')
     .select(['id', 'name', 'payerName', 'payerPhone', 'status'])
@@ -14,6 +14,16 @@ export async function listPayers(scope: Scope): Promise<DirectoryEntry[]> {
     .orderBy('sortName')
     .orderBy('id')
     .execute();
+  const places = groupBy(
+    await scope.from('batchStudents').select(['studentId', 'batchId']).execute(),
+    'studentId',
+  );
+  const roster = students.map((student) => ({
+    ...student,
+    batchIds: (places[student.id] ?? []).map(({ batchId }) => batchId),
+  }));
+  if (!scope.can('payments')) return roster;
+
   const openDues = await scope
     .from('dues')
     .select(['studentId', 'dueDate', 'payBy', 'paidAmount', 'unsettled', 'waivedOn'])
@@ -21,7 +31,7 @@ export async function listPayers(scope: Scope): Promise<DirectoryEntry[]> {
     .where('dueDate', '<=', lastDay(monthOf(scope.today)))
     .execute();
   const duesOf = groupBy(openDues, 'studentId');
-  return students.map((student) => ({
+  return roster.map((student) => ({
     ...student,
     ...standingOf(duesOf[student.id] ?? [], scope.today),
   }));
