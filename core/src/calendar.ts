@@ -43,9 +43,16 @@ export function makeDay(year: number, month: number, day: number): Day {
   return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
-export function addDays(day: Day, count: number): Day {
-  const date = new Date(utcMidnight(day) + count * DAY_MS);
+function utcDay(ms: number): Day {
+  const date = new Date(ms);
   return makeDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+}
+
+export function addDays(day: Day, count: number): Day {
+  const number = dayNumber(day) + count;
+  // Most steps stay inside a month, and a night takes many of them.
+  if (number >= 1 && number <= 28) return dayIn(monthOf(day), number);
+  return utcDay(utcMidnight(day) + count * DAY_MS);
 }
 
 export function addMonths(month: Month, count: number): Month {
@@ -63,7 +70,7 @@ export const monthsBetween = (from: Month, to: Month): number =>
 export const weekdayOf = (day: Day): number => new Date(utcMidnight(day)).getUTCDay();
 
 export const isDay = (text: string): boolean =>
-  /^\d{4}-\d{2}-\d{2}$/.test(text) && addDays(text, 0) === text;
+  /^\d{4}-\d{2}-\d{2}$/.test(text) && utcDay(utcMidnight(text)) === text;
 
 export const isMonth = (text: string): boolean => isDay(firstDay(text));
 

@@ -7,7 +7,7 @@ export interface Grant {
   permissions: readonly Permission[];
 }
 
-/** What an action asks for: any member, the owner, one permission, or all of several. */
+/** What an action asks for: a member, the owner, one permission, or all of several. */
 export type Need = 'member' | 'owner' | Permission | readonly Permission[];
 
 export function allows(grant: Grant, need: Need): boolean {

@@ -27,7 +27,7 @@ export const splitStorage = {
   async getItem(key: string): Promise<string | null> {
     const keys = (await storedKeys(key)).map((_, index) => partKey(key, index));
     if (keys.length === 0) return null;
-    return (await AsyncStorage.multiGet(keys)).map(([, part]) => part).join('');
+    return (await AsyncStorage.multiGet(keys)).map(([, part]) => part).join('') || null;
   },
   async setItem(key: string, text: string): Promise<void> {
     const parts = split(text);

@@ -51,7 +51,7 @@ export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): P
     .execute(read);
 }
 
-/** `column in (values)` as one parameter: any number of values, none included, and one statement. */
+/** `column in (values)` as one parameter, so that one statement serves a list of every length. */
 export function isAmong(db: Db, column: string, values: readonly string[]): Expression<SqlBool> {
   return isSqlite(db)
     ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
