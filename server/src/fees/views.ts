@@ -9,7 +9,13 @@ import { sumOf, type Money } from '@fees/core/money';
 import { slicePage } from '../db/paging';
 import type { DueRow } from '../db/schema';
 import type { Scope } from '../institutes/scope';
-import { loadLedgers, workingCopy, type StoredLedger, type StudentLedger } from '../ledger/load';
+import {
+  loadLedgers,
+  loadSchedules,
+  workingCopy,
+  type StoredLedger,
+  type StudentLedger,
+} from '../ledger/load';
 import { creditView, dueView } from '../ledger/views';
 import { loadPlanBook } from '../plans/book';
 import { chargeGroupOf } from './charges';
@@ -23,12 +29,20 @@ interface Account {
   batchNames: Map<string | null, string>;
 }
 
-async function openAccount(scope: Scope, studentId: string): Promise<Account> {
-  const [stored] = (await loadLedgers(scope.db, [await scope.find('students', studentId)])) as [
+async function openAccount(scope: Scope, studentId: string, load = loadLedgers): Promise<Account> {
+  const [stored] = (await load(scope.db, [await scope.find('students', studentId)])) as [
     StoredLedger,
   ];
   const plans = await loadPlanBook(scope);
-  const batches = await scope.from('batches').select(['id', 'name']).execute();
+  const batches = await scope
+    .from('batches')
+    .select(['id', 'name'])
+    .where(
+      'id',
+      'in',
+      scope.db.selectFrom('fees').select('batchId').where('studentId', '=', studentId),
+    )
+    .execute();
   const batchNames = new Map(batches.map(({ id, name }) => [id, name]));
   return { ledger: workingCopy(stored), dues: stored.dues, plans, batchNames };
 }
@@ -87,7 +101,7 @@ export async function describeDues(
   studentId: string,
   query: PageQuery,
 ): Promise<Page<NamedDue> & { total: Money }> {
-  const account = await openAccount(scope, studentId);
+  const account = await openAccount(scope, studentId, loadSchedules);
   const { student } = account.ledger;
   const dues = account.dues
     .filter((due) => due.withdrawnOn === null)

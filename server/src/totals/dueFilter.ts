@@ -37,7 +37,8 @@ function conditionOf(name: DueFilterName, today: Day, month: Month | undefined):
   const standing = sql<SqlBool>`"dues"."withdrawnOn" is null and ${month ? datedIn(month) : sql`true`}`;
   switch (name) {
     case 'toCollect':
-      return sql`${IS_OPEN} and (${isLate(today)} or ${isAwaited(today, month)})`;
+      // Always true, but without a bound on `payBy` SQLite may walk every due, not just open ones.
+      return sql`${IS_OPEN} and ${PAY_BY} > '' and (${isLate(today)} or ${isAwaited(today, month)})`;
     case 'overdue':
       return sql`${IS_OPEN} and ${isLate(today)}`;
     case 'pending':

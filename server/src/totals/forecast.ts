@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { groupBy } from 'lodash-es';
+import { keyBy } from 'lodash-es';
 import type { Forecast } from '@fees/core/api/totals';
 import { addMonths, lastDay, monthOf, type Day, type Month } from '@fees/core/calendar';
 import { isBilled, periodMonths, termsFor } from '@fees/core/ledger/periods';
@@ -10,9 +10,19 @@ import type { Scope } from '../institutes/scope';
 import { feeFromRow } from '../ledger/load';
 import { loadPlanBook } from '../plans/book';
 import { tallyDues } from './dueFilter';
-import { tally } from './sums';
+import { COUNT, tally } from './sums';
 
 const MONTHS_AHEAD = [1, 2, 3];
+const TERMS = [
+  'feePlanId',
+  'startDate',
+  'endMonth',
+  'discount',
+  'discountPercent',
+  'firstPeriod',
+  'billFrom',
+  'pauses',
+] as const;
 
 function scheduledIn(month: Month, fee: Fee, plan: PlanTerms): Money {
   const [period] = periodMonths(fee, plan, month);
@@ -23,41 +33,35 @@ function scheduledIn(month: Month, fee: Fee, plan: PlanTerms): Money {
 export async function forecastOf(scope: Scope): Promise<Forecast> {
   const thisMonth = monthOf(scope.today);
   const plans = await loadPlanBook(scope);
-  const rows = await scope
+  const lastRaised = scope
+    .from('dues')
+    .select(['feeId', sql<Day>`max("dueDate")`.as('raisedUntil')])
+    .where('dueDate', '>', lastDay(thisMonth))
+    .where('withdrawnOn', 'is', null)
+    .groupBy('feeId');
+  // Most students share their terms, so one fee of each kind is worked out for them all.
+  const kinds = await scope
     .from('fees')
     .innerJoin('students', 'students.id', 'fees.studentId')
-    .selectAll('fees')
-    .select(
-      sql<Day | null>`(select max("dueDate") from "dues" where "dues"."studentId" = "fees"."studentId"
-        and "dueDate" > ${lastDay(thisMonth)} and "feeId" = "fees"."id" and "withdrawnOn" is null)`.as(
-        'raisedUntil',
-      ),
-    )
+    .leftJoin(lastRaised.as('raised'), 'raised.feeId', 'fees.id')
+    .select([sql<string>`min("fees"."id")`.as('id'), COUNT.as('count'), 'raisedUntil'])
     .where('students.status', '=', 'active')
+    .groupBy([...TERMS, 'raisedUntil'])
     .execute();
-  // Most students share their terms, so each kind of fee is worked out once.
-  const kinds = Object.values(
-    groupBy(rows, (fee) =>
-      [
-        fee.feePlanId,
-        fee.startDate,
-        fee.endMonth,
-        fee.discount,
-        fee.discountPercent,
-        fee.firstPeriod,
-        fee.billFrom,
-        fee.pauses,
-        fee.raisedUntil,
-      ].join(),
+  const fees = keyBy(
+    await scope.findAll(
+      'fees',
+      kinds.map(({ id }) => id),
     ),
+    'id',
   );
   const months: Forecast['months'] = [];
   for (const month of MONTHS_AHEAD.map((ahead) => addMonths(thisMonth, ahead))) {
     const raised = await tallyDues(scope, { filter: 'pending', month });
-    const toRaise = sumOf(kinds, (alike) => {
-      const [fee] = alike;
-      if (!fee || (fee.raisedUntil && monthOf(fee.raisedUntil) >= month)) return 0;
-      return alike.length * scheduledIn(month, feeFromRow(fee), planOf(plans, fee));
+    const toRaise = sumOf(kinds, ({ id, count, raisedUntil }) => {
+      const fee = fees[id];
+      if (!fee || (raisedUntil && monthOf(raisedUntil) >= month)) return 0;
+      return count * scheduledIn(month, feeFromRow(fee), planOf(plans, fee));
     });
     months.push({ month, expected: raised.total + toRaise });
   }
