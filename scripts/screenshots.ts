@@ -16,9 +16,9 @@ try {
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 1.5,
   });
-  page.setDefaultTimeout(60_000);
-  const press = (role: 'button' | 'tab', name: RegExp): Promise<void> =>
-    page.getByRole(role, { name }).filter({ visible: true }).first().click();
+  page.setDefaultTimeout(30_000);
+  const press = (name: RegExp): Promise<void> =>
+    page.getByRole('button', { name }).filter({ visible: true }).first().click();
   const photograph = async (name: string, shown: RegExp): Promise<void> => {
     await page.getByText(shown).filter({ visible: true }).first().waitFor();
     await page.mouse.move(0, 0);
@@ -27,15 +27,16 @@ try {
   };
 
   await page.goto(server.url);
-  await press('button', /Open the sample institute/);
+  await press(/Open the sample institute/);
   await photograph('home', /students have paid/);
   await page.goto(`${server.url}/reminders?view=upcoming`);
   await photograph('reminders', /Kindly pay/);
-  await press('tab', /Students/);
-  await press('button', /^Overdue/);
-  await press('button', /₹.*Overdue/);
+  await page.goto(`${server.url}/students`);
+  await page.getByText('Overdue', { exact: true }).first().click();
+  await page.waitForTimeout(SETTLE_MS);
+  await press(/₹.*Overdue/);
   await photograph('student', /March 2027/);
-  await press('button', /^Record payment/);
+  await press(/^Record payment/);
   await photograph('payment', /Save payment/);
 } finally {
   await browser.close();
