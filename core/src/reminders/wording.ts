@@ -85,7 +85,7 @@ const HINDI_LABELS: [RegExp, string][] = [
 
 const inLanguage = (label: string, language: Language): string =>
   language === 'en'
-    ? label
+    ? label.replace(/^Opening balance$/, 'earlier dues')
     : HINDI_LABELS.reduce((text, [english, hindi]) => text.replace(english, hindi), label);
 
 const MOST_NAMED = 3;
