@@ -6,6 +6,7 @@ import { useCan } from '../../hooks/useMembership';
 import { useOutboxEntries } from '../../hooks/useOutbox';
 import { useFeesAndDues } from '../../hooks/useStudentFees';
 import { useGo } from '../../navigation/useGo';
+import { RefundSheet } from '../payments/RefundSheet';
 import { AppText, Button, Column, Notice, QueryFallback, SectionHeading } from '../ui';
 import { NewChargeSheet, NewFeeSheet, OpeningBalanceSheet } from './AdditionSheets';
 import { DueGroup } from './DueGroup';
@@ -23,6 +24,7 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
   const query = useFeesAndDues(student.id);
   const queued = useOutboxEntries<{ studentId: string }>('payment');
   const [sheet, setSheet] = useState<keyof typeof SHEETS>();
+  const [refunding, setRefunding] = useState(false);
   const OpenSheet = sheet && SHEETS[sheet];
   const record = (
     <Button
@@ -45,6 +47,7 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
   const { fees } = query.data;
   const dues = query.data.dues.filter((due) => due.kind !== 'credit');
   const begun = dues.filter((due) => !due.upcoming);
+  const credit = -(query.data.dues.find((due) => due.kind === 'credit')?.amount ?? 0);
   const mayBill = can(BILLING_NEED) && student.status === 'active';
 
   return (
@@ -54,6 +57,14 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
           <Notice tone="warning" message={t('fees.tab.unsynced')} />
         ) : null}
         {record}
+        {credit > 0 && student.status === 'archived' && can('owner') ? (
+          <Button
+            small
+            variant="soft"
+            label={t('payments.refund.open')}
+            onPress={() => setRefunding(true)}
+          />
+        ) : null}
         {mayBill ? (
           <Button
             small
@@ -97,6 +108,9 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
           label={t('fees.charge.addOpening')}
           onPress={() => setSheet('opening')}
         />
+      ) : null}
+      {refunding ? (
+        <RefundSheet student={student} advance={credit} onClose={() => setRefunding(false)} />
       ) : null}
       {OpenSheet ? (
         <OpenSheet student={student} fees={fees} onClose={() => setSheet(undefined)} />
