@@ -36,6 +36,22 @@ test('a full payment takes a search, the name and Save, and has a receipt', asyn
   expect(await owner.list(`/students/${student.id}/dues`)).toMatchObject([{ status: 'paid' }]);
 });
 
+test('the sum that one text asked for settles both siblings', async ({ page, owner, demo }) => {
+  const asha = await enrol(owner);
+  const ravi = await enrol(owner, { name: 'Ravi Verma' });
+  await signIn(page, owner, `/pay/${asha.id}`);
+  await expect(button(page, 'With Ravi Verma: ₹3,000')).toBeVisible();
+  await amountBox(page).fill('3000');
+  await expect(page.getByRole('switch', { name: /₹1,500 is for Ravi Verma/ })).toBeChecked();
+  await checkScreen(page, 'record-payment-siblings');
+  await button(page, 'Save payment of ₹3,000').click();
+  await expect(words(page, '₹3,000 recorded for Asha Verma, Ravi Verma')).toBeVisible();
+  for (const student of [asha, ravi])
+    expect(await historyOf(owner, student)).toMatchObject({ total: 150_000 });
+  await demo.moveClock('2027-03-06 12:00');
+  expect(await demo.sentTexts()).toEqual([]);
+});
+
 test('a double tap on Save records one payment, and a repeat is questioned', async ({
   page,
   owner,

@@ -53,11 +53,13 @@ export function useWaitingPayments(): WaitingPayment[] {
   );
 }
 
-export function usePaymentRecording(
+export function usePaymentRecording(): (
+  id: string,
+  body: NewPayment,
   studentName: string,
-): (id: string, body: NewPayment) => Promise<Delivery<Payment>> {
+) => Promise<Delivery<Payment>> {
   const send = useOutboxSend();
-  return (id, body) =>
+  return (id, body, studentName) =>
     send({
       id,
       kind: 'payment',

@@ -1,5 +1,6 @@
 import { paymentFields } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
+import { siblingShares } from '@fees/core/ledger/familySplit';
 import {
   lateFeesInTheWay,
   likelyDuplicate,
@@ -7,6 +8,7 @@ import {
   type DraftPayment,
 } from '@fees/core/ledger/paymentPreview';
 import { sumOf } from '@fees/core/money';
+import memoize from 'lodash/memoize';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +18,7 @@ import { usePaymentRecording } from '../../hooks/usePayments';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import { useGo } from '../../navigation/useGo';
+import { newId } from '../../platform/ids';
 import {
   AmountField,
   Button,
@@ -46,7 +49,10 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
   const [frozen, setFrozen] = useState<Payer>();
   const payer = frozen ?? current;
   const { ledger } = payer;
-  const record = usePaymentRecording(payer.name);
+  const record = usePaymentRecording();
+  const [splitChoice, setSplitChoice] = useState<boolean>();
+  // One id per sibling, so that saving again records nobody twice.
+  const [paymentIdFor] = useState(() => memoize<(siblingId: string) => string>(() => newId()));
   const [waiving, setWaiving] = useState(false);
 
   const openDues = ledger?.dues.filter((due) => due.unsettled > 0) ?? [];
@@ -65,14 +71,28 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
     onSubmit: async (values, id) => {
       if (duplicateWarning && !(await askAboutDuplicate(duplicateWarning))) return false;
       setFrozen(payer);
-      const body = { ...values, studentId: payer.id, waiveLateFees };
-      const { synced } = await record(id, body).catch((error: unknown) => {
+      const parts = [
+        { id, student: payer, fields: { amount: values.amount - forSiblings, waiveLateFees } },
+        ...shares.map(({ sibling, amount }) => ({
+          id: paymentIdFor(sibling.id),
+          student: sibling,
+          fields: { amount, dueId: undefined },
+        })),
+      ].filter(({ fields }) => fields.amount > 0);
+      let synced = true;
+      try {
+        for (const { id: paymentId, student, fields } of parts) {
+          const body = { ...values, ...fields, studentId: student.id };
+          if (!(await record(paymentId, body, student.name)).synced) synced = false;
+        }
+      } catch (error) {
         setFrozen(undefined);
         throw error;
-      });
+      }
       if (synced) {
-        showToast(t('payments.form.recorded', { amount: money(values.amount), name: payer.name }));
-        go.replace('Receipt', { paymentId: id });
+        const name = parts.map(({ student }) => student.name).join(', ');
+        showToast(t('payments.form.recorded', { amount: money(values.amount), name }));
+        go.replace('Receipt', { paymentId: parts[0]?.id ?? id });
       } else {
         showToast(t('outbox.savedHere'), 'info');
         go.back();
@@ -82,10 +102,18 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
   });
 
   const typed = paymentFields.safeParse(useWatch({ control: form.control })).data;
-  const draft: DraftPayment | undefined = typed && { ...typed, id: 'draft' };
+  const offered = siblingShares(typed?.amount ?? 0, payer.balance, payer.siblings);
+  const familyBalance = payer.balance + sumOf(payer.siblings, ({ balance }) => balance);
+  // A student who owes nothing may be paying ahead, so that is never split unasked.
+  const splitting = splitChoice ?? (payer.balance > 0 && typed?.amount === familyBalance);
+  const shares = splitting ? offered : [];
+  const forSiblings = sumOf(shares, ({ amount }) => amount);
+  const ownAmount = (typed?.amount ?? 0) - forSiblings;
+  const draft: DraftPayment | undefined =
+    typed && ownAmount > 0 ? { ...typed, amount: ownAmount, id: 'draft' } : undefined;
   const waivable = ledger && draft && can('owner') ? lateFeesInTheWay(ledger, draft, today) : [];
   const waiveLateFees = waiving && waivable.length > 0 ? waivable.map(({ id }) => id) : undefined;
-  const twin = typed && likelyDuplicate(payer.earlierPayments, typed);
+  const twin = draft && likelyDuplicate(payer.earlierPayments, draft);
   const twinFacts = twin && { amount: money(twin.amount), date: formatDay(twin.paidOn) };
   const duplicateWarning =
     twin &&
@@ -142,6 +170,34 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
             amount: money(nextDue.unsettled),
           })}
           onPress={() => form.setValue('amount', nextDue.unsettled, { shouldValidate: true })}
+        />
+      ) : null}
+      {offered.length > 0 ? (
+        <SettingsGroup>
+          <SwitchRow
+            title={offered
+              .map(({ sibling, amount }) =>
+                t('payments.form.siblingShare', { amount: money(amount), name: sibling.name }),
+              )
+              .join(', ')}
+            hint={t('payments.form.siblingHint')}
+            value={splitting}
+            onChange={setSplitChoice}
+          />
+        </SettingsGroup>
+      ) : null}
+      {offered.length === 0 && payer.siblings.length > 0 ? (
+        <Button
+          small
+          variant="soft"
+          label={t('payments.form.withSiblings', {
+            names: payer.siblings.map(({ name }) => name).join(', '),
+            amount: money(familyBalance),
+          })}
+          onPress={() => {
+            form.setValue('amount', familyBalance, { shouldValidate: true });
+            setSplitChoice(true);
+          }}
         />
       ) : null}
       {duplicateWarning ? (
