@@ -73,6 +73,9 @@ export function PriceSheet({
           })}
         />
       ) : null}
+      {plan.name.includes(money(plan.amount)) ? (
+        <Notice tone="info" message={t('plans.price.inName')} />
+      ) : null}
       {price ? <PriceImpact planId={plan.id} price={price} /> : null}
     </FormSheet>
   );

@@ -111,6 +111,7 @@ export const plans = {
     now: 'Now {{amount}}.',
     fromMonth: 'From',
     fromHint: 'Earlier dues do not change.',
+    inName: 'This plan’s name holds its price, and will not change with it. Rename it with Edit.',
     replaces: 'This replaces the price of {{amount}} set from {{month}}.',
     thisMonth:
       'This month’s dues change too, also those already paid. A rise adds no late fee for a date already past.',
