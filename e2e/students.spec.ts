@@ -80,3 +80,50 @@ test('a batch gets a subject and students, and the subject then stays', async ({
   await expect(page.getByText(/Maths is taught in Class 10/)).toBeVisible();
   await checkScreen(page, 'subjects');
 });
+
+test('students are searched, filtered, edited, archived, restored and deleted', async ({
+  page,
+  owner,
+}) => {
+  const plan = await owner.addPlan();
+  const payer = await owner.addStudent(plan.id);
+  await owner.addStudent(plan.id, { name: 'Ravi Nair', payerPhone: '9811111111' });
+  await owner.pay(payer.id, 150_000, '2027-03-01');
+  const choose = async (action: string) => {
+    await button(page, 'More actions').click();
+    await button(page, new RegExp(`^${action}`)).click();
+  };
+  await signIn(page, owner, '/students');
+  await page.getByRole('searchbox').fill('98111 11');
+  await expect(button(page, /^Asha Verma/)).toBeHidden();
+  await expect(button(page, /^Ravi Nair/)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Paid up' }).click();
+  await expect(page.getByText('No student matches')).toBeVisible();
+  await checkScreen(page, 'students-no-match');
+  await page.getByRole('searchbox').fill('');
+
+  await button(page, /^Asha Verma/).click();
+  await choose('Delete');
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Asha Verma cannot be deleted')).toBeVisible();
+  await checkScreen(page, 'student-delete-refused');
+  await button(page, 'Archive').click();
+  await expect(page.getByText(/^Archived: no new dues/)).toBeVisible();
+  await button(page, 'Restore').click();
+  await expect(page.getByText(/^Archived: no new dues/)).toBeHidden();
+  await tab(page, 'Activity').click();
+  await expect(page.getByText('Archived Asha Verma.')).toBeVisible();
+  await checkScreen(page, 'student-activity', { allSizes: true });
+
+  await page.goto('/students');
+  await button(page, /^Ravi Nair/).click();
+  await button(page, 'Edit student').click();
+  await field(page, /^Student name/).fill('Ravi Menon');
+  await button(page, 'Save student').click();
+  await expect(page.getByRole('heading', { name: 'Ravi Menon' })).toBeVisible();
+  await choose('Delete');
+  await button(page, 'Delete').click();
+  await expect
+    .poll(() => owner.list('/students'))
+    .toMatchObject([{ name: 'Asha Verma', status: 'active' }]);
+});
