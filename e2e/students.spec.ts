@@ -127,3 +127,15 @@ test('students are searched, filtered, edited, archived, restored and deleted', 
     .poll(() => owner.list('/students'))
     .toMatchObject([{ name: 'Asha Verma', status: 'active' }]);
 });
+
+test('a long list that is covered draws no more rows', async ({ page, demo }) => {
+  const owner = await demo.createOwner({ planTier: 'pro' });
+  const plan = await owner.addPlan();
+  for (let count = 100; count < 220; count++)
+    await owner.addStudent(plan.id, { name: `Sample ${count}` });
+  await signIn(page, owner, '/students');
+  await button(page, /^Sample 101/).click();
+  await expect(page.getByText('Owed now')).toBeVisible();
+  await expect(page.getByText('Sample 100', { exact: true })).toBeHidden();
+  expect(await page.getByText(/^Sample \d+$/).count()).toBeLessThan(40);
+});
