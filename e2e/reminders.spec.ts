@@ -138,3 +138,12 @@ test('reminders that cannot be loaded say so', async ({ page, owner }) => {
   await expect(shown(page, 'Not just now.')).toBeVisible();
   await checkScreen(page, 'reminders-failing');
 });
+
+test('Home says when notifications are denied', async ({ page, owner }) => {
+  await page.addInitScript(
+    "Object.defineProperty(Notification, 'permission', { value: 'denied' })",
+  );
+  await signIn(page, owner);
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await checkScreen(page, 'home-notifications-denied');
+});

@@ -171,3 +171,17 @@ test('a whole batch is charged', async ({ page, owner }) => {
   await button(page, 'Charge everyone').click();
   await expect(text(page, 'Charged 2 students ₹1,000 in all')).toBeVisible();
 });
+
+test("a leaver's advance is refunded from the Dues tab", async ({ page, owner }) => {
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  await owner.pay(student.id, 300_000, '2027-03-01');
+  await owner.post(`/students/${student.id}/archive`);
+  await signIn(page, owner, `/students/${student.id}`);
+  await button(page, 'Refund an advance').click();
+  await field(page, 'Amount').fill('1500');
+  await button(page, 'Save refund').click();
+  await button(page, 'Refund').click();
+  await expect
+    .poll(() => owner.get('/dashboard'))
+    .toMatchObject({ collected: 300_000, refunded: 150_000 });
+});
