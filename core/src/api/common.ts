@@ -62,8 +62,6 @@ export const email = z
   .max(254, 'Use at most 254 characters.')
   .regex(z.regexes.email, 'Enter an email address like name@example.com.');
 
-export const noFields = z.object({});
-
 export const pageQuery = z.object({
   limit: z.coerce
     .number()
