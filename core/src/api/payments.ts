@@ -131,6 +131,7 @@ export const payerLedger = z.object({
   /** The student's last method, or else the institute's. */
   lastMethod: z.enum(PAYMENT_METHODS).nullable(),
   lastSeq: z.number(),
+  /** Here and on a receipt, the labels name the fee if the student has several. */
   dues: z.array(ledgerDue),
   payments: z.array(
     ledgerEntry.extend(

@@ -86,14 +86,26 @@ export async function describeFees(
   return { ...slicePage(fees, query), ...coverageOf(account.ledger, account.plans, scope.today) };
 }
 
-/** The plan's name, with the batch where the student has that plan twice. */
+/** The plan's name, and the batch where it helps to tell the student's fees apart. */
 function feeNameOf({ ledger, plans, batchNames }: Account, due: Due): string | null {
   const fee = ledger.fees.find(({ id }) => id === due.feeId);
   if (!fee) return null;
   const { name } = wholePlanOf(plans, fee);
-  const hasTwin = ledger.fees.some((other) => other !== fee && other.feePlanId === fee.feePlanId);
-  const batchName = hasTwin && batchNames.get(fee.batchId);
-  return batchName ? `${name} (${batchName})` : name;
+  const batchName = ledger.fees.length > 1 && batchNames.get(fee.batchId);
+  return batchName && !name.includes(batchName) ? `${name} (${batchName})` : name;
+}
+
+/** The dues with the fee named in each label, if the student has several fees. */
+export async function withFeeNames(
+  scope: Scope,
+  { student, fees, dues }: StoredLedger,
+): Promise<Due[]> {
+  if (fees.length < 2) return dues;
+  const account = await openAccount(scope, student.id, loadSchedules);
+  return dues.map((due) => {
+    const name = feeNameOf(account, due);
+    return name ? { ...due, periodLabel: `${due.periodLabel} · ${name}` } : due;
+  });
 }
 
 export async function describeDues(

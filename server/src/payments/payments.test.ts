@@ -42,6 +42,23 @@ const logged = async (action) =>
   ).map(({ detail }) => detail);
 
 describe('recording', () => {
+  it('names the fee on a receipt and in the preview, once the student has two', async () => {
+    const { owner, student } = await enrolled('2027-03-01 10:00');
+    const labels = (dues) => dues.map(({ periodLabel }) => periodLabel);
+    const inPreview = async () =>
+      labels((await owner.get(`/students/${student.id}/payer-ledger`)).dues);
+    expect(await inPreview()).toEqual(['March 2027']);
+
+    const batch = await owner.post('/batches', { name: 'Maths' });
+    await owner.post(`/batches/${batch.id}/students`, { studentIds: [student.id] });
+    const { id: feePlanId } = await owner.addPlan({ name: 'Science' });
+    await owner.post(`/students/${student.id}/fees`, { feePlanId, startDate: '2027-03-01' });
+    const both = ['March 2027 · Monthly (Maths)', 'March 2027 · Science'];
+    expect(await inPreview()).toEqual(both);
+    const { id } = await owner.pay(student, 3000);
+    expect(labels((await owner.get(`/payments/${id}`)).allocations)).toEqual(both);
+  });
+
   it('loses nothing of twenty payments for one student at once', async () => {
     const { owner, student, history, owed } = await enrolled();
     const paid = await Promise.all(Array.from({ length: 20 }, () => owner.pay(student, 200)));

@@ -7,6 +7,7 @@ import type { PaymentMethod } from '@fees/core/ledger/types';
 import { sumOf } from '@fees/core/money';
 import { slicePage } from '../db/paging';
 import type { PaymentRow } from '../db/schema';
+import { withFeeNames } from '../fees/views';
 import type { Scope } from '../institutes/scope';
 import { previewLedger } from '../ledger/change';
 import { IS_LIVE } from '../ledger/queries';
@@ -15,7 +16,9 @@ const isLive = ({ voidedAt }: PaymentRow): boolean => voidedAt === null;
 
 export async function describeReceipt(scope: Scope, paymentId: string): Promise<Receipt> {
   const payment = await scope.find('payments', paymentId);
-  const { student, dues, allocations } = (await previewLedger(scope, payment.studentId)).after;
+  const ledger = (await previewLedger(scope, payment.studentId)).after;
+  const { student, allocations } = ledger;
+  const dues = await withFeeNames(scope, ledger);
   const recorder = await scope.db
     .selectFrom('users')
     .select('name')
@@ -66,13 +69,14 @@ async function institutesLastMethod(scope: Scope): Promise<PaymentMethod | null>
 }
 
 export async function describePayerLedger(scope: Scope, studentId: string): Promise<PayerLedger> {
-  const { student, dues, refunds, ...rest } = (await previewLedger(scope, studentId)).after;
-  const payments = rest.payments.filter(isLive);
+  const ledger = (await previewLedger(scope, studentId)).after;
+  const { student, refunds } = ledger;
+  const payments = ledger.payments.filter(isLive);
   return {
     studentName: student.name,
     lastMethod: maxBy(payments, 'seq')?.method ?? (await institutesLastMethod(scope)),
     lastSeq: student.lastSeq,
-    dues: orderBy(dues, ['dueDate', 'seq']),
+    dues: orderBy(await withFeeNames(scope, ledger), ['dueDate', 'seq']),
     payments,
     refunds,
   };

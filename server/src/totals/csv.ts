@@ -30,7 +30,7 @@ export function csvFile<Row>(
 }
 
 function paidFor({ amount, allocations }: PaymentLine): string {
-  const labels = allocations.map(({ periodLabel }) => periodLabel);
+  const labels = new Set(allocations.map(({ periodLabel }) => periodLabel));
   const hasAdvance = amount > sumOf(allocations, (part) => part.amount);
   return [...labels, ...(hasAdvance ? ['Advance'] : [])].join(' / ');
 }

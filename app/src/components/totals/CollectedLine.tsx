@@ -12,7 +12,7 @@ export function CollectedLine({ payment }: { payment: ListedPayment }): ReactEle
   const money = useMoney();
   const go = useGo();
   const { studentName, amount, allocations } = payment;
-  const paidFor = allocations.map(({ periodLabel }) => periodLabel);
+  const paidFor = [...new Set(allocations.map(({ periodLabel }) => periodLabel))];
   if (amount > sumOf(allocations, (part) => part.amount)) paidFor.push(t('dashboard.advance'));
   return (
     <RowCard
