@@ -1,3 +1,4 @@
+import { groupBy, mapValues, uniqBy } from 'lodash-es';
 import { v7 as newId } from 'uuid';
 import type { ImportChoices } from '@fees/core/api/imports';
 import { termsOf, type FeePlan, type NewFeePlan } from '@fees/core/api/plans';
@@ -22,6 +23,17 @@ export const nameKey = (name: string): string =>
     .toLowerCase()
     .replace(/[\s.'’]+/g, '');
 
+const isMonthlyAt = (plan: FeePlan, amount: Money): boolean =>
+  plan.frequency === 'monthly' && plan.amount === amount;
+
+/** What the rows of one price have in common, to name their fee plan by: a price would go stale. */
+function topicOf(rows: readonly Entry[]): string {
+  const shared = [rows.map((row) => row.subject), rows.map((row) => row.student.batch)]
+    .map((names) => uniqBy(names, nameKey))
+    .find((names) => names.length === 1 && names[0] !== '');
+  return shared?.[0] ?? 'Monthly';
+}
+
 /** The institute's batches and fee plans, and those that the rows read so far would add. */
 export class Catalogue {
   readonly newPlans: NewFeePlan[] = [];
@@ -29,24 +41,34 @@ export class Catalogue {
   private readonly batchesByName: Map<string, KnownBatch>;
   private readonly plansByName: Map<string, FeePlan>;
   private readonly offered: FeePlan[];
+  private readonly topicsByFee: Record<Money, string>;
+  /** By name without its number, then by price. */
+  private readonly numbered = new Map<string, Map<Money, FeePlan>>();
 
   private constructor(
     private readonly scope: Scope,
     private readonly choices: ImportChoices,
     readonly plans: Map<string, FeePlan>,
     batches: readonly KnownBatch[],
+    rows: readonly Entry[],
   ) {
+    const planless = rows.filter(({ student }) => student.feePlan === '');
+    this.topicsByFee = mapValues(groupBy(planless, 'student.fee'), topicOf);
     this.offered = [...plans.values()].filter(({ retired }) => !retired);
     this.plansByName = new Map(this.offered.map((plan) => [nameKey(plan.name), plan]));
     this.batchesByName = new Map(batches.map((batch) => [nameKey(batch.name), batch]));
   }
 
-  static async load(scope: Scope, choices: ImportChoices): Promise<Catalogue> {
+  static async load(
+    scope: Scope,
+    choices: ImportChoices,
+    rows: readonly Entry[],
+  ): Promise<Catalogue> {
     if (choices.feePlanId && (await scope.find('feePlans', choices.feePlanId)).retired) {
       throw invalid('feePlanId', 'This fee plan is retired. Choose another.');
     }
     const batches = await scope.from('batches').selectAll().execute();
-    return new Catalogue(scope, choices, await loadPlanBook(scope), batches);
+    return new Catalogue(scope, choices, await loadPlanBook(scope), batches, rows);
   }
 
   batchFor(entry: Entry): KnownBatch | undefined {
@@ -90,10 +112,10 @@ export class Catalogue {
       );
     }
     if (ofBatch?.amount === fee) return ofBatch;
-    const [match, ...others] = this.offered.filter(
-      (plan) => plan.frequency === 'monthly' && plan.amount === fee,
-    );
-    return match && others.length === 0 ? match : this.pricedPlan('Monthly', fee);
+    const [match, ...others] = this.offered.filter((plan) => isMonthlyAt(plan, fee));
+    return match && others.length === 0
+      ? match
+      : this.planAbout(this.topicsByFee[fee] as string, fee);
   }
 
   /** For a row that names a fee plan which does not exist, or not at the row's price. */
@@ -114,7 +136,7 @@ export class Catalogue {
       );
     }
     if (!named) return this.addPlan(name, fee);
-    const plan = this.pricedPlan(name, fee);
+    const plan = this.planAbout(name, fee);
     if (this.offered.includes(named)) {
       warn(
         entry,
@@ -125,11 +147,22 @@ export class Catalogue {
     return plan;
   }
 
-  private pricedPlan(name: string, amount: Money): FeePlan {
-    const priced = `${name} ${this.scope.money(amount)}`;
-    const plan = this.plansByName.get(nameKey(priced));
-    const fits = plan?.amount === amount && plan.frequency === 'monthly';
-    return fits ? plan : this.addPlan(priced, amount);
+  /** "Maths fee", and for each further price "Maths fee 2" and so on. */
+  private planAbout(topic: string, amount: Money): FeePlan {
+    const stem = `${topic.replace(/ fees?$/i, '')} fee`;
+    const key = nameKey(stem);
+    const byPrice = this.numbered.get(key) ?? new Map<Money, FeePlan>();
+    const known =
+      byPrice.get(amount) ??
+      this.offered.find((plan) => isMonthlyAt(plan, amount) && nameKey(plan.name).startsWith(key));
+    if (known) return known;
+
+    const nameAt = (number: number): string => (number === 1 ? stem : `${stem} ${number}`);
+    let number = byPrice.size + (this.plansByName.has(nameKey(topic)) ? 2 : 1);
+    while (this.plansByName.has(nameKey(nameAt(number)))) number++;
+    const plan = this.addPlan(nameAt(number), amount);
+    this.numbered.set(key, byPrice.set(amount, plan));
+    return plan;
   }
 
   private addPlan(name: string, amount: Money): FeePlan {

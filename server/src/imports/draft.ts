@@ -153,9 +153,9 @@ export async function draftImport(
   if (billFrom < addMonths(monthOf(scope.today), -MAX_BACK_BILLED_MONTHS)) {
     throw invalid('billFrom', `Billing can go back ${MAX_BACK_BILLED_MONTHS} months at most.`);
   }
-  const catalogue = await Catalogue.load(scope, choices);
   const hasNames = table.columns.some(({ field }) => field === 'name');
   const rows = hasNames ? readEntries(table, scope.institute.currency, billFrom) : [];
+  const catalogue = await Catalogue.load(scope, choices, rows);
   const newcomers = await gatherNewcomers(scope, catalogue, rows, billFrom);
 
   const file: Pick<ImportPreview, 'problems'> = { problems: [] };

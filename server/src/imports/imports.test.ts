@@ -24,7 +24,7 @@ test('the preview stores nothing, and the import does what it said', async () =>
   const preview = await previewOf(owner, REGISTER);
   expect(preview).toMatchObject({
     newBatches: ['Class 9', 'Class 10'],
-    newPlans: [{ name: 'Monthly ₹1,500' }, { name: 'Monthly ₹2,000' }],
+    newPlans: [{ name: 'Class 9 fee' }, { name: 'Class 10 fee' }],
     summary: { students: 3, feesRaised: rupees(1300 + 1500 + 1800), openingBalances: rupees(2400) },
   });
   expect([...(await rowsOf('students')), ...(await rowsOf('feePlans'))]).toEqual([]);
@@ -38,7 +38,7 @@ test('the preview stores nothing, and the import does what it said', async () =>
   const plans = await owner.all('/fee-plans');
   expect(plans.map(({ dueDay }) => dueDay)).toEqual([10, 10]);
   expect(await owner.all('/batches')).toMatchObject([
-    { name: 'Class 9', studentCount: 2, defaultFeePlanId: plans[0].id },
+    { name: 'Class 9', studentCount: 2, defaultFeePlanId: plans[1].id },
     { name: 'Class 10', studentCount: 1 },
   ]);
   const students = await rowsOf('students');
@@ -100,10 +100,31 @@ test('a row finds its fee plan by name, price, batch or the choice made', async 
     'Science',
     'Science',
     'Term',
-    'Science ₹1,200',
+    'Science fee 2',
     'Art',
     'Term',
   ]);
+});
+
+test('a new fee plan is named by what its students share, never by its price', async () => {
+  const file = `Name,Class,Subject,Fee
+A,Class 9,Maths,1500
+B,Class 10,maths,1500
+C,Class 9,Maths,1400
+D,Class 9,Art,700
+E,Class 9,Dance,700
+F,Class 9,Art,900
+G,Class 10,Dance,900`;
+  await confirm(file);
+  const plans = (await owner.all('/fee-plans')).map(({ name, amount }) => [name, amount / 100]);
+  expect(Object.fromEntries(plans)).toEqual({
+    'Maths fee': 1500,
+    'Maths fee 2': 1400,
+    'Class 9 fee': 700,
+    'Monthly fee': 900,
+  });
+  const later = await previewOf(owner, 'Name,Subject,Fee\nH,Maths,1400\nI,Maths,1300');
+  expect(later.rows.map(({ student }) => student.feePlan)).toEqual(['Maths fee 2', 'Maths fee 3']);
 });
 
 test('one bad row stops everything', async () => {
