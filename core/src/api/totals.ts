@@ -42,7 +42,7 @@ export const dashboard = z.object({
 });
 export type Dashboard = z.output<typeof dashboard>;
 
-/** `id` and `name` are null for money outside any batch or plan, or a closed account's. */
+/** `id` and `name` are null for fees outside any batch, or a closed account's. */
 const share = z.object({ id: z.string().nullable(), name: z.string().nullable(), amount: money });
 export type Share = z.output<typeof share>;
 

@@ -47,19 +47,37 @@ export async function placeCollected(
   return [...placed, { dueMonth: null, batchId: null, feePlanId: null, amount }];
 }
 
-/** Largest first. Money outside any batch or plan, or in a deleted one, makes the last row. */
+/** Rows for money that no fee accounts for, so that it does not pass for fees without a batch. */
+const OUTSIDE_FEES = {
+  charges: 'Charges and opening balances',
+  advances: 'Advances, unused or refunded',
+};
+
+/** Largest first. Fees outside any batch, or in a deleted one, make a row without a name. */
 export async function sharesBy(
   scope: Scope,
   table: 'batches' | 'feePlans',
   placed: readonly Placed[],
 ): Promise<Share[]> {
-  const groups = groupBy(placed, table === 'batches' ? 'batchId' : 'feePlanId');
-  const named = (await scope.from(table).select(['id', 'name']).execute()).map((row) => ({
-    ...row,
-    amount: sumOf(groups[row.id] ?? [], amountOf),
-  }));
-  const rest = { id: null, name: null, amount: sumOf(placed, amountOf) - sumOf(named, amountOf) };
-  return [...orderBy(named, ['amount', 'name'], ['desc', 'asc']), rest].filter(amountOf);
+  const column = table === 'batches' ? 'batchId' : 'feePlanId';
+  const rows = await scope.from(table).select(['id', 'name']).execute();
+  const known = new Set<string | null>(rows.map(({ id }) => id));
+  const groups = groupBy(placed, (part) => {
+    if (known.has(part[column])) return part[column];
+    if (part.dueMonth === null) return 'advances';
+    return part.feePlanId === null ? 'charges' : null;
+  });
+  const shareOf = (id: string | null, name: string | null): Share => ({
+    id,
+    name,
+    amount: sumOf(groups[String(id)] ?? [], amountOf),
+  });
+  const named = rows.map(({ id, name }) => shareOf(id, name));
+  return [
+    ...orderBy(named, ['amount', 'name'], ['desc', 'asc']),
+    shareOf(null, null),
+    ...Object.entries(OUTSIDE_FEES).map(([id, name]) => shareOf(id, name)),
+  ].filter(amountOf);
 }
 
 async function collectedByRecorder(scope: Scope, month: Month): Promise<Share[]> {

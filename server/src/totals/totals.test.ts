@@ -120,13 +120,15 @@ describe('the month', () => {
     await owner.pay(student, 4000);
     const refund = { amount: rupees(200), refundedOn: owner.today, method: 'cash' };
     await owner.post(`/students/${student.id}/refunds`, refund);
+    const outsideFees = [
+      { name: 'Charges and opening balances', amount: rupees(400) },
+      { name: 'Advances, unused or refunded', amount: rupees(500) },
+    ];
     expect(await owner.get('/reports/month')).toMatchObject({
       net: rupees(3800),
       split: { arrears: rupees(400), thisMonth: rupees(1600), advances: rupees(2000) },
-      byPlan: [
-        { name: 'Monthly', amount: rupees(3100) },
-        { name: null, amount: rupees(900) },
-      ],
+      byPlan: [{ name: 'Monthly', amount: rupees(3100) }, ...outsideFees],
+      byBatch: [{ name: null, amount: rupees(3100) }, ...outsideFees],
     });
     expect(
       rowsOf(await owner.get('/reports/statement.csv')).map((row) => Number(row.Amount)),

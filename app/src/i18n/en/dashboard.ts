@@ -107,7 +107,7 @@ export const dashboard = {
     byMethod: 'By method',
     byRecorder: 'By who recorded it',
     noBatch: 'No batch',
-    noPlan: 'Charges, balances and advances',
+    noPlan: 'No fee plan',
     noName: 'No name given',
     byAge: 'Overdue today',
     ageBand: '{{from}}–{{to}} days',
