@@ -10,9 +10,11 @@ import type {
   Refund,
 } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
+import type { Money } from '@fees/core/money';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { i18n } from '../i18n';
+import { instituteApi } from '../services/http';
 import type { Delivery } from '../services/outbox';
 import {
   addRefund,
@@ -30,6 +32,7 @@ import {
   usePagedQuery,
   type PagedQuery,
 } from './useInstituteData';
+import { useMembership } from './useMembership';
 import { useOutboxEntries, useOutboxSend } from './useOutbox';
 
 export const useReceipt = (paymentId: string): UseQueryResult<Receipt> =>
@@ -40,6 +43,12 @@ export const usePayerLedger = (studentId: string): UseQueryResult<PayerLedger> =
 
 export const usePaymentsOf = (studentId: string): PagedQuery<PaymentHistory> =>
   usePagedQuery(['paymentsOf', studentId], (api, cursor) => listPaymentsOf(api, studentId, cursor));
+
+/** What the student has paid ahead, read afresh at the moment of asking. */
+export function useAdvanceReading(studentId: string): () => Promise<Money> {
+  const { instituteId } = useMembership();
+  return async () => (await listPaymentsOf(instituteApi(instituteId), studentId)).advance;
+}
 
 export type WaitingPayment = NewPayment & { id: string };
 

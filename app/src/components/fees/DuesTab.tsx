@@ -6,7 +6,7 @@ import { useCan } from '../../hooks/useMembership';
 import { useOutboxEntries } from '../../hooks/useOutbox';
 import { useFeesAndDues } from '../../hooks/useStudentFees';
 import { useGo } from '../../navigation/useGo';
-import { RefundSheet } from '../payments/RefundSheet';
+import { RefundButton } from '../payments/RefundButton';
 import { AppText, Button, Column, Notice, QueryFallback, SectionHeading } from '../ui';
 import { NewChargeSheet, NewFeeSheet, OpeningBalanceSheet } from './AdditionSheets';
 import { DueGroup } from './DueGroup';
@@ -24,7 +24,6 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
   const query = useFeesAndDues(student.id);
   const queued = useOutboxEntries<{ studentId: string }>('payment');
   const [sheet, setSheet] = useState<keyof typeof SHEETS>();
-  const [refunding, setRefunding] = useState(false);
   const OpenSheet = sheet && SHEETS[sheet];
   const record = (
     <Button
@@ -57,14 +56,7 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
           <Notice tone="warning" message={t('fees.tab.unsynced')} />
         ) : null}
         {record}
-        {credit > 0 && student.status === 'archived' && can('owner') ? (
-          <Button
-            small
-            variant="soft"
-            label={t('payments.refund.open')}
-            onPress={() => setRefunding(true)}
-          />
-        ) : null}
+        {student.status === 'archived' ? <RefundButton student={student} advance={credit} /> : null}
         {mayBill ? (
           <Button
             small
@@ -108,9 +100,6 @@ export function DuesTab({ student }: { student: Student }): ReactElement {
           label={t('fees.charge.addOpening')}
           onPress={() => setSheet('opening')}
         />
-      ) : null}
-      {refunding ? (
-        <RefundSheet student={student} advance={credit} onClose={() => setRefunding(false)} />
       ) : null}
       {OpenSheet ? (
         <OpenSheet student={student} fees={fees} onClose={() => setSheet(undefined)} />

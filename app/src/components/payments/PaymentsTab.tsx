@@ -1,23 +1,21 @@
 import type { Student } from '@fees/core/api/students';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan, useMoney } from '../../hooks/useMembership';
+import { useMoney } from '../../hooks/useMembership';
 import { useOutboxEntries } from '../../hooks/useOutbox';
 import { usePaymentsOf } from '../../hooks/usePayments';
 import { useGo } from '../../navigation/useGo';
 import { OutboxCard } from '../outbox/OutboxCard';
 import { BlankSlate, Button, Card, Column, KeyValue, QueryFallback } from '../ui';
 import { ReceivedCard, RefundedCard } from './HistoryCards';
-import { RefundSheet } from './RefundSheet';
+import { RefundButton } from './RefundButton';
 
 /** A student's whole history: what waits to sync, payments, deleted ones too, and refunds. */
 export function PaymentsTab({ student }: { student: Student }): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
-  const can = useCan();
   const money = useMoney();
   const history = usePaymentsOf(student.id);
-  const [refunding, setRefunding] = useState(false);
   const totals = history.data?.pages[0];
   const items = history.data?.pages.flatMap((page) => page.items) ?? [];
   const unsynced = [
@@ -43,14 +41,7 @@ export function PaymentsTab({ student }: { student: Student }): ReactElement {
             <KeyValue label={t('payments.history.advance')} value={money(totals.advance)} />
           ) : null}
           <Button small icon="add" {...recording} />
-          {totals.advance > 0 && can('owner') ? (
-            <Button
-              small
-              variant="soft"
-              label={t('payments.refund.open')}
-              onPress={() => setRefunding(true)}
-            />
-          ) : null}
+          <RefundButton student={student} advance={totals.advance} />
         </Card>
       ) : null}
       {unsynced.map((entry) => (
@@ -78,13 +69,6 @@ export function PaymentsTab({ student }: { student: Student }): ReactElement {
           label={t('common.showMore')}
           disabled={history.isPaused}
           onPress={() => history.fetchNextPage()}
-        />
-      ) : null}
-      {refunding && totals ? (
-        <RefundSheet
-          student={student}
-          advance={totals.advance}
-          onClose={() => setRefunding(false)}
         />
       ) : null}
     </Column>

@@ -1,5 +1,7 @@
 import type { RosterEntry } from '@fees/core/api/students';
 import { useTranslation } from 'react-i18next';
+import { useCan, useMoney } from '../../hooks/useMembership';
+import { useAdvanceReading } from '../../hooks/usePayments';
 import { useDeleteStudent, useSetArchived } from '../../hooks/useStudents';
 import { useGo } from '../../navigation/useGo';
 import { confirm, showToast, type ButtonAction } from '../ui';
@@ -12,10 +14,18 @@ interface Actions extends Record<'archive' | 'restore' | 'remove', () => Promise
 export function useStudentActions({ id, name, status }: RosterEntry): Actions {
   const { t } = useTranslation();
   const go = useGo();
+  const can = useCan();
+  const money = useMoney();
+  const readAdvance = useAdvanceReading(id);
   const setArchived = useSetArchived(id);
   const deletion = useDeleteStudent();
 
-  async function offerArchive(title: string, message: string): Promise<void> {
+  async function offerArchive(title: string, reason: string): Promise<void> {
+    const advance = can('payments') ? await readAdvance() : 0;
+    const message =
+      advance > 0
+        ? `${reason}\n\n${t('students.detail.archiveAdvance', { name, amount: money(advance) })}`
+        : reason;
     if (!(await confirm({ title, message, confirmLabel: t('students.detail.archive') }))) return;
     await setArchived.mutateAsync(true);
     showToast(t('students.detail.archivedToast', { name }));

@@ -59,6 +59,8 @@ export const students = {
     archiveTitle: 'Archive {{name}}?',
     archiveMessage:
       'New dues and reminders stop. Payments and arrears stay on record, and you can restore the student later.',
+    archiveAdvance:
+      '{{name}} has paid {{amount}} in advance. It stays as credit, and the owner can give it back with "Refund an advance".',
     archivedToast: 'Archived {{name}}',
     restore: 'Restore',
     restored: 'Restored {{name}}',
