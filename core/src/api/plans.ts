@@ -131,17 +131,18 @@ export const MOST_MONTHS_AHEAD = 24;
 export const priceChange = z.object({ amount: positiveAmount, fromMonth: month });
 export type PriceChange = z.output<typeof priceChange>;
 
-export const enrolment = z
-  .object({
-    /** Everyone in this batch. A new fee counts towards it. */
-    batchId: id.nullish(),
-    studentIds: z.array(id).max(5000, 'Choose at most 5,000 students at once.').optional(),
-    /** The plan to move them off. Alone, it means everyone on it. */
-    fromPlanId: id.nullish(),
-    fromMonth: month,
-    /** Whether a moved fee takes its discount along. It does unless this is false. */
-    keepDiscounts: z.boolean().optional(),
-  })
+export const enrolmentFields = z.object({
+  /** Everyone in this batch. A new fee counts towards it. */
+  batchId: id.nullish(),
+  studentIds: z.array(id).max(5000, 'Choose at most 5,000 students at once.').optional(),
+  /** The plan to move them off. Alone, it means everyone on it. */
+  fromPlanId: id.nullish(),
+  fromMonth: month,
+  /** Whether a moved fee takes its discount along. It does unless this is false. */
+  keepDiscounts: z.boolean().optional(),
+});
+
+export const enrolment = enrolmentFields
   .refine((who) => who.batchId || who.studentIds?.length || who.fromPlanId, {
     path: ['studentIds'],
     error: 'Choose a batch or some students.',

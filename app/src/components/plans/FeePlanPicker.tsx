@@ -11,7 +11,7 @@ import { FormSheet, SelectField } from '../ui';
 import { useField, type FieldProps } from '../ui/fields/FieldFrame';
 import { BLANK_PLAN } from './planDraft';
 import { PlanInputs } from './PlanInputs';
-import { termsInWords } from './planWords';
+import { planOption, termsInWords } from './planWords';
 
 interface SheetProps {
   onCreated: (plan: FeePlan) => void;
@@ -70,11 +70,7 @@ export function FeePlanPicker<Values extends FieldValues>({
         icon="pricetags-outline"
         {...field}
         hint={failure ?? field.hint ?? (chosen && termsInWords(chosen, money))}
-        options={offered.map((plan) => ({
-          value: plan.id,
-          label: plan.name,
-          hint: termsInWords(plan, money),
-        }))}
+        options={offered.map((plan) => planOption(plan, money))}
         onPicked={onPicked}
         action={
           can('owner') && {

@@ -2,6 +2,7 @@ import type { FeePlan, PlanOutline } from '@fees/core/api/plans';
 import { isOneTime, monthsPerPeriod } from '@fees/core/ledger/periods';
 import type { Money } from '@fees/core/money';
 import { i18n } from '../../i18n';
+import type { Choice } from '../ui/Chips';
 
 // Hermes has no Intl.PluralRules for ordinals, and a due day is at most 28.
 const ENDINGS: Record<number, 'st' | 'nd' | 'rd'> = {
@@ -26,6 +27,15 @@ export function termsInWords(
     ? i18n.t('plans.terms.unpriced', { rhythm, day })
     : i18n.t('plans.terms.priced', { amount: money(plan.amount), rhythm, day });
 }
+
+export const planOption = (
+  plan: PlanOutline,
+  money: (amount: Money) => string,
+): Choice<string> => ({
+  value: plan.id,
+  label: plan.name,
+  hint: termsInWords(plan, money),
+});
 
 export const offsetInWords = (count: number): string =>
   count === 0 ? i18n.t('plans.terms.onTheDay') : i18n.t('plans.terms.days', { count });

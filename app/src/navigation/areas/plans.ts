@@ -8,7 +8,7 @@ export type PlansParams = {
   FeePlans: undefined;
   FeePlanForm: { planId?: string; copyOf?: string } | undefined;
   FeePlanDetail: { planId: string };
-  PlanStudents: { planId: string };
+  PlanStudents: { planId: string; batchId?: string };
 };
 
 export const plansScreens: ScreenTable<PlansParams> = {

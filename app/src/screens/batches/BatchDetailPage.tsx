@@ -1,6 +1,7 @@
 import type { Batch } from '@fees/core/api/batches';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BatchPlanSheet } from '../../components/batches/BatchPlanSheet';
 import { useBatchActions } from '../../components/batches/useBatchActions';
 import { WithBatch } from '../../components/batches/WithBatch';
 import { BatchChargeSheet } from '../../components/fees/BatchChargeSheet';
@@ -43,10 +44,10 @@ function BatchStudents({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const can = useCan();
-  const { id: batchId, archived, defaultFeePlanId } = batch;
+  const { id: batchId, archived } = batch;
   const students = useStudents({ batchId });
   const { archive, restore, remove, assign, takeOut } = useBatchActions(batch);
-  const [sheet, setSheet] = useState<'assign' | 'charge' | null>(null);
+  const [sheet, setSheet] = useState<'assign' | 'charge' | 'plan' | null>(null);
   const close = (): void => setSheet(null);
   const canAdd = can('students') && !archived;
   const add = {
@@ -71,18 +72,11 @@ function BatchStudents({ batch }: { batch: Batch }): ReactElement {
       hint: t('batches.detail.chargeHint'),
       onPress: () => setSheet('charge'),
     },
-    !archived &&
-      defaultFeePlanId !== null && {
-        icon: 'pricetags-outline',
-        label: t('batches.detail.enrol'),
-        onPress: () => go.to('FeePlanDetail', { planId: defaultFeePlanId }),
-      },
-    !archived &&
-      defaultFeePlanId === null && {
-        icon: 'pricetags-outline',
-        label: t('batches.detail.enrol'),
-        onPress: () => go.to('FeePlans'),
-      },
+    !archived && {
+      icon: 'pricetags-outline',
+      label: t('batches.detail.enrol'),
+      onPress: () => setSheet('plan'),
+    },
     archived
       ? { icon: 'arrow-undo-outline', label: t('students.detail.restore'), onPress: restore }
       : { icon: 'archive-outline', label: t('students.detail.archive'), onPress: archive },
@@ -148,6 +142,7 @@ function BatchStudents({ batch }: { batch: Batch }): ReactElement {
           onClose={close}
         />
       ) : null}
+      {sheet === 'plan' ? <BatchPlanSheet batch={batch} onClose={close} /> : null}
       {sheet === 'charge' ? <BatchChargeSheet batch={batch} onClose={close} /> : null}
     </>
   );

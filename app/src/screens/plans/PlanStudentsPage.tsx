@@ -1,11 +1,11 @@
-import { enrolment, MOST_MONTHS_AHEAD, type Enrolment } from '@fees/core/api/plans';
+import { enrolmentFields, MOST_MONTHS_AHEAD, type Enrolment } from '@fees/core/api/plans';
 import { addMonths, monthOf } from '@fees/core/calendar';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChosenStudentsField } from '../../components/plans/ChosenStudentsField';
 import { ImpactCard } from '../../components/plans/ImpactCard';
-import { termsInWords } from '../../components/plans/planWords';
+import { planOption } from '../../components/plans/planWords';
 import {
   FormPage,
   MonthField,
@@ -30,22 +30,25 @@ function EnrolmentImpact({ planId, who }: { planId: string; who: Enrolment }): R
 
 export function PlanStudentsPage(): ReactElement {
   const { t } = useTranslation();
-  const { planId } = useParams('PlanStudents');
+  const { planId, batchId } = useParams('PlanStudents');
   const [go, money, thisMonth] = [useGo(), useMoney(), monthOf(useToday())];
   const [{ data: plans = [] }, batches, enrol] = [useFeePlans(), useBatches(), useEnrol(planId)];
   const [group, setGroup] = useState<Group>('batch');
   // To the server, a move that names nobody moves everyone. Here that must be asked for.
   const schema = useMemo(
     () =>
-      enrolment.refine((who) => group === 'everyone' || who.batchId || who.studentIds?.length, {
-        path: [group === 'batch' ? 'batchId' : 'studentIds'],
-        error: t('plans.enrol.nobodyChosen'),
-      }),
+      enrolmentFields.refine(
+        (who) => group === 'everyone' || who.batchId || who.studentIds?.length,
+        {
+          path: [group === 'batch' ? 'batchId' : 'studentIds'],
+          error: t('plans.enrol.nobodyChosen'),
+        },
+      ),
     [group, t],
   );
   const form = useSchemaForm({
     schema,
-    defaultValues: { fromMonth: thisMonth, keepDiscounts: true },
+    defaultValues: { batchId, fromMonth: thisMonth, keepDiscounts: true },
     onSubmit: async (who) => {
       const { students } = await enrol.mutateAsync(who);
       showToast(students ? t('plans.enrol.done', { count: students }) : t('plans.impact.nobody'));
@@ -85,9 +88,7 @@ export function PlanStudentsPage(): ReactElement {
         label={t('plans.enrol.fromPlan')}
         placeholder={t('plans.enrol.noMove')}
         onPicked={startMove}
-        options={plans
-          .filter(({ id }) => id !== planId)
-          .map((plan) => ({ value: plan.id, label: plan.name, hint: termsInWords(plan, money) }))}
+        options={plans.filter(({ id }) => id !== planId).map((plan) => planOption(plan, money))}
       />
       <SegmentedSwitch
         label={t('plans.enrol.who')}
