@@ -5,6 +5,8 @@ import { day, id, month, pageOf, pageQuery, text } from './common';
 import { dueFilter } from './dueList';
 import { channel } from './institutes';
 
+export const LONGEST_PROMISE_DAYS = 90;
+
 export const reminder = z.object({
   id: z.string(),
   dueId: z.string(),

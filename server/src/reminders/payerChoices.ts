@@ -1,4 +1,8 @@
-import type { StudentReminders, StudentRemindersEdit } from '@fees/core/api/reminders';
+import {
+  LONGEST_PROMISE_DAYS,
+  type StudentReminders,
+  type StudentRemindersEdit,
+} from '@fees/core/api/reminders';
 import { addDays, formatDay, type Day } from '@fees/core/calendar';
 import { isUpcoming } from '@fees/core/ledger/status';
 import { queuedAt } from '@fees/core/reminders/plan';
@@ -12,8 +16,6 @@ import type { Scope } from '../institutes/scope';
 import { replanReminders } from '../ledger/reminders';
 import { Audience, loadPayers } from './audience';
 import { hourOn } from './claim';
-
-const LONGEST_PROMISE_DAYS = 90;
 
 export async function describeChoices(scope: Scope, studentId: string): Promise<StudentReminders> {
   const student = await scope.find('students', studentId);

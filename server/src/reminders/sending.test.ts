@@ -161,6 +161,17 @@ describe('when it goes out', () => {
     ]);
   });
 
+  it('hands arrears to the owner in a break month, and sends no text unasked', async () => {
+    const { owner, student } = await oneStudent({ followUpOffsets: [3, 10], breakMonths: [4] });
+    await server.moveTo('2027-03-14 12:00');
+    expect(await owner.all('/reminders/needs-you')).toEqual([]);
+    await server.moveTo('2027-04-30 12:00');
+    expect(sentTimes().at(-1)).toBe(ist('2027-03-15 09:00'));
+    expect(await owner.all('/reminders/needs-you')).toMatchObject([
+      { studentId: student.id, reasons: ['unpaid'], balance: rupees(1600) },
+    ]);
+  });
+
   it('sends nothing to a payer who opted out, or for a skipped reminder', async () => {
     const { owner, student, feePlanId } = await oneStudent();
     await owner.addStudent({ feePlanId, payerPhone: '9811111111' });

@@ -1,3 +1,4 @@
+import { LONGEST_PROMISE_DAYS } from '@fees/core/api/reminders';
 import { addDays, formatShortDay, type Day } from '@fees/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,8 +6,6 @@ import { useChoicesChange } from '../../hooks/useReminders';
 import { useToday } from '../../hooks/useToday';
 import { AppText, Button, Sheet, showFailure, showToast } from '../ui';
 import { DayCalendar } from '../ui/DayCalendar';
-
-const LONGEST_PROMISE_DAYS = 90;
 
 interface Props {
   studentId: string;
