@@ -1,5 +1,5 @@
 import { checkScreen, expect, signIn, test } from './support';
-import { button, field, radio, tab } from './support/controls';
+import { button, chooseFromMenu, field, radio, tab } from './support/controls';
 
 const amountsOf = async (owner, student) =>
   (await owner.list(`/students/${student.id}/dues`)).map(
@@ -61,8 +61,7 @@ test('a price rise from next month, then an edit and retiring', async ({ page, o
   await field(page, 'Due day').fill('10');
   await checkScreen(page, 'plan-edit');
   await button(page, 'Save plan').click();
-  await button(page, 'More actions').click();
-  await button(page, /^Retire/).click();
+  await chooseFromMenu(page, 'Retire');
   await expect(page.getByText('Retire Class 10 Maths?')).toBeVisible();
   await button(page, 'Retire').click();
   await button(page, 'Bring back').click();
@@ -80,7 +79,7 @@ test('a move from a quarterly plan waits for the quarter to end', async ({ page,
   await signIn(page, owner, `/fee-plans/${plan.id}`);
   await button(page, 'Add or move students').click();
   await button(page, 'Put on this plan').click();
-  await expect(page.getByText('Choose a batch or some students.').first()).toBeVisible();
+  await expect(page.getByText('Choose a batch or some students.')).toHaveCount(1);
   await checkScreen(page, 'plan-move-failing');
   await button(page, /^Move them from/).click();
   await radio(page, /^Term fee/).click();
@@ -94,6 +93,19 @@ test('a move from a quarterly plan waits for the quarter to end', async ({ page,
   await expect(page.getByText('1 student is now on this plan')).toBeVisible();
   await demo.moveClock('2027-05-10 10:00', { outage: true });
   expect(await amountsOf(owner, student)).toEqual(['2027-03-05 4000', '2027-06-05 1500']);
+});
+
+test('a batch is put on a plan from its own page', async ({ page, owner }) => {
+  const batch = await owner.post('/batches', { name: 'Class 10' });
+  const student = await owner.addStudent((await owner.addPlan()).id, { batchIds: [batch.id] });
+  await owner.addPlan({ name: 'Science', amount: 90_000 });
+  await signIn(page, owner, `/batches/${batch.id}`);
+  await chooseFromMenu(page, 'Put on a fee plan');
+  await radio(page, 'Science').click();
+  await expect(button(page, 'Batch: Class 10')).toBeVisible();
+  await button(page, 'Put on this plan').click();
+  await expect(page.getByText('1 student is now on this plan')).toBeVisible();
+  expect(await amountsOf(owner, student)).toEqual(['2027-03-05 1500', '2027-03-05 900']);
 });
 
 test('plans that cannot be loaded say so', async ({ page, owner }) => {

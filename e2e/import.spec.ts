@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { checkScreen, expect, signIn, test } from './support';
-import { button, field, radio, tab } from './support/controls';
+import { button, field, radio, shown, tab } from './support/controls';
 
 const REGISTER = `Sample Classes fee register
 
@@ -17,8 +17,6 @@ async function pick(page, opener, content) {
     await chooser
   ).setFiles({ name: 'register.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 test('a register is corrected, imported and shows in the totals', async ({ page, owner }) => {
   await signIn(page, owner, '/import');

@@ -1,9 +1,5 @@
-import type { Page } from '@playwright/test';
 import { checkScreen, expect, signIn, test } from './support';
-import { button, field, radio, tab } from './support/controls';
-
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).first();
+import { button, field, radio, shown, tab } from './support/controls';
 
 test('a new owner goes from sign-in to a part payment and a late fee', async ({ page, demo }) => {
   await page.goto('/');

@@ -1,5 +1,6 @@
 import { checkScreen, expect, signIn, test } from './support';
-import { amountBox, button, serverFault, words } from './support/payments';
+import { button, field, shown } from './support/controls';
+import { serverFault } from './support/faults';
 
 async function enrol(owner, fields = {}) {
   return owner.addStudent((await owner.addPlan()).id, fields);
@@ -21,15 +22,15 @@ test('a full payment takes a search, the name and Save, and has a receipt', asyn
   await page.getByRole('searchbox').fill('verma asha');
   await expect(button(page, /^Venkata.*, Lakshmi/)).toBeHidden();
   await button(page, /^Asha Verma, Sunil/).click();
-  await expect(words(page, 'Paid in full')).toBeVisible();
+  await expect(shown(page, 'Paid in full')).toBeVisible();
   await checkScreen(page, 'record-payment', { allSizes: true });
   await button(page, 'Save payment of ₹1,500').click();
 
-  await expect(words(page, '₹1,500 recorded for Asha Verma')).toBeVisible();
+  await expect(shown(page, '₹1,500 recorded for Asha Verma')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
   await checkScreen(page, 'receipt', { allSizes: true });
   await button(page, 'Share').click();
-  await expect(words(page, 'Copied')).toBeVisible();
+  await expect(shown(page, 'Copied')).toBeVisible();
   expect(await page.evaluate('navigator.clipboard.readText()')).toContain('March 2027: ₹1,500');
   await button(page, 'Print or PDF').click();
   await expect(page.frameLocator('iframe').locator('body')).toContainText('Received ₹1,500');
@@ -41,11 +42,11 @@ test('the sum that one text asked for settles both siblings', async ({ page, own
   const ravi = await enrol(owner, { name: 'Ravi Verma' });
   await signIn(page, owner, `/pay/${asha.id}`);
   await expect(button(page, 'With Ravi Verma: ₹3,000')).toBeVisible();
-  await amountBox(page).fill('3000');
+  await field(page, 'Amount').fill('3000');
   await expect(page.getByRole('switch', { name: /₹1,500 is for Ravi Verma/ })).toBeChecked();
   await checkScreen(page, 'record-payment-siblings');
   await button(page, 'Save payment of ₹3,000').click();
-  await expect(words(page, '₹3,000 recorded for Asha Verma, Ravi Verma')).toBeVisible();
+  await expect(shown(page, '₹3,000 recorded for Asha Verma, Ravi Verma')).toBeVisible();
   for (const student of [asha, ravi])
     expect(await historyOf(owner, student)).toMatchObject({ total: 150_000 });
   await demo.moveClock('2027-03-06 12:00');
@@ -58,21 +59,21 @@ test('a double tap on Save records one payment, and a repeat is questioned', asy
 }) => {
   const student = await enrol(owner);
   await signIn(page, owner, `/pay/${student.id}`);
-  await amountBox(page).fill('0');
+  await field(page, 'Amount').fill('0');
   await button(page, 'Save payment').click();
-  await expect(words(page, 'The amount must be above 0.')).toBeVisible();
+  await expect(shown(page, 'The amount must be above 0.')).toBeVisible();
   await checkScreen(page, 'record-payment-invalid');
-  await amountBox(page).fill('500');
+  await field(page, 'Amount').fill('500');
   await page.getByRole('radio', { name: 'UPI' }).click();
   await button(page, 'Save payment of ₹500').dblclick();
   await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
   expect((await historyOf(owner, student)).items).toHaveLength(1);
 
   await page.goto(`/pay/${student.id}`);
-  await expect(amountBox(page)).toHaveValue('1000');
+  await expect(field(page, 'Amount')).toHaveValue('1000');
   await expect(page.getByRole('radio', { name: 'UPI' })).toBeChecked();
-  await amountBox(page).fill('500');
-  await expect(words(page, /already recorded, as receipt 1/)).toBeVisible();
+  await field(page, 'Amount').fill('500');
+  await expect(shown(page, /already recorded, as receipt 1/)).toBeVisible();
   await checkScreen(page, 'record-payment-duplicate');
   await button(page, 'Save payment of ₹500').click();
   await button(page, 'Cancel').click();
@@ -88,8 +89,8 @@ test('the owner waives a late fee that alone would be left', async ({ page, owne
   const student = await enrol(owner);
   await demo.moveClock('2027-03-08 10:00');
   await signIn(page, owner, `/pay/${student.id}`);
-  await expect(amountBox(page)).toHaveValue('1600');
-  await amountBox(page).fill('1500');
+  await expect(field(page, 'Amount')).toHaveValue('1600');
+  await field(page, 'Amount').fill('1500');
   await page.getByRole('switch', { name: /Waive the ₹100 late fee/ }).click();
   await checkScreen(page, 'record-payment-waive');
   await button(page, 'Save payment of ₹1,500').click();
@@ -101,7 +102,7 @@ test('a payment goes to a chosen due first', async ({ page, owner, demo }) => {
   const student = await enrol(owner);
   await demo.moveClock('2027-04-02 10:00');
   await signIn(page, owner, `/pay/${student.id}`);
-  await expect(amountBox(page)).toHaveValue('3100');
+  await expect(field(page, 'Amount')).toHaveValue('3100');
   await button(page, /^For a chosen due/).click();
   await page.getByRole('radio', { name: /April 2027/ }).click();
   await button(page, 'Save payment of ₹1,500').click();
@@ -117,18 +118,18 @@ test('a payment is corrected, then deleted, and stays in the history', async ({ 
   await button(page, /Receipt 1/).click();
   await button(page, 'More actions').click();
   await button(page, 'Correct payment').click();
-  await amountBox(page).fill('1200');
+  await field(page, 'Amount').fill('1200');
   await checkScreen(page, 'correct-payment');
   await button(page, 'Save correction').click();
-  await expect(words(page, 'Amount: ₹1,000 → ₹1,200')).toBeVisible();
+  await expect(shown(page, 'Amount: ₹1,000 → ₹1,200')).toBeVisible();
   await button(page, 'Correct').click();
-  await expect(words(page, 'Payment corrected')).toBeVisible();
-  await expect(words(page, '₹300')).toBeVisible();
+  await expect(shown(page, 'Payment corrected')).toBeVisible();
+  await expect(shown(page, '₹300')).toBeVisible();
 
   await button(page, 'More actions').click();
   await button(page, 'Delete payment').click();
   await button(page, 'Delete').click();
-  await expect(words(page, /This payment was deleted/)).toBeVisible();
+  await expect(shown(page, /This payment was deleted/)).toBeVisible();
   await checkScreen(page, 'receipt-deleted');
   await button(page, 'Back').click();
   await expect(button(page, /Receipt 1.*₹1,200, Deleted/)).toBeVisible();
@@ -140,20 +141,20 @@ test('an advance is refunded, and the refund undone', async ({ page, owner }) =>
   await owner.pay(student.id, 300_000, '2027-03-01', { method: 'upi', reference: '604512338871' });
   await signIn(page, owner, `/students/${student.id}?tab=payments`);
   await button(page, 'Refund an advance').click();
-  await amountBox(page).fill('2000');
+  await field(page, 'Amount').fill('2000');
   await button(page, 'Save refund').click();
   await expect(page.getByRole('alert').filter({ hasText: 'At most ₹1,500' })).toBeVisible();
   await checkScreen(page, 'refund-too-much');
-  await amountBox(page).fill('1000');
+  await field(page, 'Amount').fill('1000');
   await button(page, 'Save refund').click();
   await button(page, 'Refund').click();
-  await expect(words(page, '−₹1,000')).toBeVisible();
+  await expect(shown(page, '−₹1,000')).toBeVisible();
   await checkScreen(page, 'payments-tab', { allSizes: true });
   expect(await historyOf(owner, student)).toMatchObject({ refunded: 100_000, advance: 50_000 });
 
   await button(page, 'Undo refund').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Undo refund' }).click();
-  await expect(words(page, '−₹1,000')).toBeHidden();
+  await expect(shown(page, '−₹1,000')).toBeHidden();
   expect((await historyOf(owner, student)).refunded).toBe(0);
 });
 
@@ -163,13 +164,13 @@ test('empty and failing payment screens say what to do', async ({ page, owner })
   await checkScreen(page, 'pick-payer-empty');
   const student = await enrol(owner);
   await page.goto(`/students/${student.id}?tab=payments`);
-  await expect(words(page, 'No payments yet')).toBeVisible();
+  await expect(shown(page, 'No payments yet')).toBeVisible();
   await checkScreen(page, 'payments-tab-empty');
 
   const fail = (url) => page.route(url, (route) => route.fulfill(serverFault(500, 'It broke.')));
   async function checkFailing(name, path) {
     await page.goto(path);
-    await expect(words(page, 'Could not load this')).toBeVisible();
+    await expect(shown(page, 'Could not load this')).toBeVisible();
     await checkScreen(page, `${name}-failing`);
   }
   await fail('**/api/**/payments');

@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
 import { checkScreen, expect, signIn, test } from './support';
-import { button, field, radio, tab, toggle } from './support/controls';
-import { serverFault } from './support/payments';
-
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first();
+import { button, field, radio, shown, tab, toggle } from './support/controls';
+import { serverFault } from './support/faults';
 
 test('a text fails after three retries, and Retry sends it', async ({ page, owner, demo }) => {
   await owner.addStudent((await owner.addPlan()).id);
@@ -14,7 +10,7 @@ test('a text fails after three retries, and Retry sends it', async ({ page, owne
   await shown(page, 'Reminders failed').scrollIntoViewIfNeeded();
   await checkScreen(page, 'home-notices');
   await button(page, /^1 student needs you/).click();
-  await expect(shown(page, 'The stand-in gateway is set to fail.')).toBeVisible();
+  await expect(shown(page, /The stand-in gateway is set to fail/)).toBeVisible();
   await tab(page, 'Log').click();
   await expect(shown(page, /Tried 4 times/)).toBeVisible();
   await checkScreen(page, 'reminder-log-failed', { allSizes: true });

@@ -1,8 +1,5 @@
 import { checkScreen, expect, signIn, test } from './support';
-import { button, field, tab } from './support/controls';
-
-const text = (page, words) =>
-  page.getByText(words, { exact: true }).filter({ visible: true }).first();
+import { button, field, shown, tab } from './support/controls';
 
 async function openStudent(page, owner) {
   const plan = await owner.addPlan({ name: 'Maths' });
@@ -23,16 +20,16 @@ test('two fees on one student, one of them paused and resumed', async ({ page, o
   await field(page, 'Discount').fill('110');
   await field(page, 'Reason for the discount').fill('Sibling');
   await button(page, 'Save').click();
-  await expect(text(page, 'A percentage must be from 0 to 100.')).toBeVisible();
+  await expect(shown(page, 'A percentage must be from 0 to 100.')).toBeVisible();
   await field(page, 'Discount').fill('10');
-  await text(page, '₹1,080').scrollIntoViewIfNeeded();
+  await shown(page, '₹1,080').scrollIntoViewIfNeeded();
   await checkScreen(page, 'fee-new');
   await button(page, 'Save').click();
-  await expect(text(page, '₹2,580')).toBeVisible();
+  await expect(shown(page, '₹2,580')).toBeVisible();
 
   await demo.moveClock('2027-03-07 10:00');
   await page.reload();
-  await expect(text(page, '₹2,780')).toBeVisible();
+  await expect(shown(page, '₹2,780')).toBeVisible();
   await checkScreen(page, 'dues-tab', { allSizes: true });
   const physicsInApril = page.getByRole('button', { name: /^April 2027, Physics/ });
   await button(page, 'Change Physics').click();
@@ -52,7 +49,7 @@ test('two fees on one student, one of them paused and resumed', async ({ page, o
 
   await owner.pay(student.id, 278_000 + 3 * 258_000, '2027-03-07');
   await page.reload();
-  await expect(text(page, 'Paid through June')).toBeVisible();
+  await expect(shown(page, 'Paid through June')).toBeVisible();
   await checkScreen(page, 'dues-tab-paid');
 });
 
@@ -61,15 +58,15 @@ test('a charge is added, then removed', async ({ page, owner }) => {
   await button(page, 'Add charge').click();
   await field(page, 'What for').fill('Books');
   await button(page, 'Save').click();
-  await expect(text(page, 'Enter an amount.')).toBeVisible();
+  await expect(shown(page, 'Enter an amount.')).toBeVisible();
   await checkScreen(page, 'charge-refused');
   await field(page, 'Amount').fill('₹350');
   await button(page, 'Save').click();
-  await expect(text(page, '₹1,850')).toBeVisible();
+  await expect(shown(page, '₹1,850')).toBeVisible();
   await button(page, /^Books/).click();
   await button(page, /^Remove/).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
-  await expect(text(page, 'Owed now')).toBeVisible();
+  await expect(shown(page, 'Owed now')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Books/ })).toHaveCount(0);
 });
 
@@ -96,9 +93,9 @@ test('a fee gets a discount, is corrected, and is removed', async ({ page, owner
 
   await button(page, 'Change Junior').click();
   await button(page, /^Remove fee/).click();
-  await expect(text(page, 'Remove Junior?')).toBeVisible();
+  await expect(shown(page, 'Remove Junior?')).toBeVisible();
   await button(page, 'Remove fee').click();
-  await expect(text(page, 'Nothing owed')).toBeVisible();
+  await expect(shown(page, 'Nothing owed')).toBeVisible();
   await checkScreen(page, 'dues-tab-empty');
 });
 
@@ -113,29 +110,29 @@ test('a due explains itself, and is lowered, waived and restored', async ({
   await demo.moveClock('2027-03-08 10:00');
   const [march] = await owner.list(`/students/${student.id}/dues`);
   await signIn(page, owner, `/dues/${march.id}`);
-  await expect(text(page, '₹900')).toBeVisible();
+  await expect(shown(page, '₹900')).toBeVisible();
   await checkScreen(page, 'due', { allSizes: true });
 
   await button(page, /^Lower the amount/).click();
   await field(page, 'New amount').fill('1,400');
   await field(page, 'Reason').fill('Ill for two weeks');
   await button(page, 'Save').click();
-  await expect(text(page, 'Enter less than ₹1,300.')).toBeVisible();
+  await expect(shown(page, 'Enter less than ₹1,300.')).toBeVisible();
   await checkScreen(page, 'due-lower');
   await field(page, 'New amount').fill('1,000');
   await button(page, 'Save').click();
   await button(page, 'Lower').click();
-  await expect(text(page, '₹600')).toBeVisible();
+  await expect(shown(page, '₹600')).toBeVisible();
 
   await button(page, /^Waive what is left/).click();
-  await expect(text(page, 'Waive ₹600?')).toBeVisible();
+  await expect(shown(page, 'Waive ₹600?')).toBeVisible();
   await button(page, 'Waive').click();
-  await expect(text(page, '-₹600')).toBeVisible();
+  await expect(shown(page, '-₹600')).toBeVisible();
   await checkScreen(page, 'due-waived');
   expect((await owner.get(`/students/${student.id}`)).balance).toBe(0);
   await button(page, /^Undo the waiver/).click();
   await button(page, 'Undo').click();
-  await expect(text(page, 'Overdue')).toBeVisible();
+  await expect(shown(page, 'Overdue')).toBeVisible();
 });
 
 test('a due that does not exist says so', async ({ page, owner }) => {
@@ -149,11 +146,11 @@ test('dues that fail to load can be tried again', async ({ page, owner }) => {
     route.fulfill({ status: 409, json: { error: { code: 'busy', message: 'Not just now.' } } }),
   );
   await openStudent(page, owner);
-  await expect(text(page, 'Not just now.')).toBeVisible();
+  await expect(shown(page, 'Not just now.')).toBeVisible();
   await checkScreen(page, 'dues-tab-failing');
   await page.unrouteAll();
   await button(page, 'Try again').click();
-  await expect(text(page, 'Owed now')).toBeVisible();
+  await expect(shown(page, 'Owed now')).toBeVisible();
 });
 
 test('a whole batch is charged', async ({ page, owner }) => {
@@ -169,7 +166,7 @@ test('a whole batch is charged', async ({ page, owner }) => {
   await checkScreen(page, 'batch-charge');
   await button(page, 'Add charge').click();
   await button(page, 'Charge everyone').click();
-  await expect(text(page, 'Charged 2 students ₹1,000 in all')).toBeVisible();
+  await expect(shown(page, 'Charged 2 students ₹1,000 in all')).toBeVisible();
 });
 
 test("a leaver's advance is refunded from the Dues tab", async ({ page, owner }) => {

@@ -1,5 +1,5 @@
 import { checkScreen, expect, signIn, test } from './support';
-import { button, field, radio, tab } from './support/controls';
+import { button, chooseFromMenu, field, radio, shown, tab } from './support/controls';
 
 test('at the limit, archiving one student makes room for another', async ({ page, owner }) => {
   const plan = await owner.addPlan();
@@ -89,10 +89,6 @@ test('students are searched, filtered, edited, archived, restored and deleted', 
   const payer = await owner.addStudent(plan.id);
   await owner.addStudent(plan.id, { name: 'Ravi Nair', payerPhone: '9811111111' });
   await owner.pay(payer.id, 150_000, '2027-03-01');
-  const choose = async (action: string) => {
-    await button(page, 'More actions').click();
-    await button(page, new RegExp(`^${action}`)).click();
-  };
   await signIn(page, owner, '/students');
   await page.getByRole('searchbox').fill('98111 11');
   await expect(button(page, /^Asha Verma/)).toBeHidden();
@@ -103,7 +99,7 @@ test('students are searched, filtered, edited, archived, restored and deleted', 
   await page.getByRole('searchbox').fill('');
 
   await button(page, /^Asha Verma/).click();
-  await choose('Delete');
+  await chooseFromMenu(page, 'Delete');
   await button(page, 'Delete').click();
   await expect(page.getByText('Asha Verma cannot be deleted')).toBeVisible();
   await checkScreen(page, 'student-delete-refused');
@@ -121,11 +117,24 @@ test('students are searched, filtered, edited, archived, restored and deleted', 
   await field(page, /^Student name/).fill('Ravi Menon');
   await button(page, 'Save student').click();
   await expect(page.getByRole('heading', { name: 'Ravi Menon' })).toBeVisible();
-  await choose('Delete');
+  await chooseFromMenu(page, 'Delete');
   await button(page, 'Delete').click();
   await expect
     .poll(() => owner.list('/students'))
     .toMatchObject([{ name: 'Asha Verma', status: 'active' }]);
+});
+
+test('archiving tells of an advance, which is then refunded', async ({ page, owner, demo }) => {
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  await demo.moveClock('2027-03-03 10:00');
+  await owner.pay(student.id, 350_000, '2027-03-03');
+  await signIn(page, owner, `/students/${student.id}`);
+  await chooseFromMenu(page, 'Archive');
+  await expect(shown(page, /has paid ₹2,000 in advance.*Refund an advance/)).toBeVisible();
+  await checkScreen(page, 'student-archiving', { allSizes: true });
+  await button(page, 'Archive').click();
+  await button(page, 'Refund an advance').click();
+  await expect(field(page, 'Amount')).toHaveValue('2000');
 });
 
 test('a long list that is covered draws no more rows', async ({ page, demo }) => {

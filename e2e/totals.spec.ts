@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { checkScreen, expect, signIn, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
-const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+import { button, shown } from './support/controls';
 
 /** On 3 April: Asha owes 600 of March, Bela has paid ahead, and Charu owes both months. */
 async function runMarch(owner, demo) {
@@ -26,7 +24,7 @@ test('a new institute sees zeros and its first steps', async ({ page, owner }) =
     ['/reports', 'No revenue yet'],
   ]) {
     await page.goto(path);
-    await expect(text(page, words)).toBeVisible();
+    await expect(shown(page, words)).toBeVisible();
     await checkScreen(page, `${path.split('/')[1]}-empty`);
   }
 });
@@ -34,11 +32,11 @@ test('a new institute sees zeros and its first steps', async ({ page, owner }) =
 test('each card opens a list with the same total', async ({ page, owner, demo }) => {
   await runMarch(owner, demo);
   await signIn(page, owner);
-  await expect(text(page, '1 of 3 students have paid')).toBeVisible();
+  await expect(shown(page, '1 of 3 students have paid')).toBeVisible();
   await checkScreen(page, 'home', { allSizes: true });
-  await text(page, "Today's takings").scrollIntoViewIfNeeded();
+  await shown(page, "Today's takings").scrollIntoViewIfNeeded();
   await checkScreen(page, 'home-end');
-  await text(page, 'Last 6 months').scrollIntoViewIfNeeded();
+  await shown(page, 'Last 6 months').scrollIntoViewIfNeeded();
   await checkScreen(page, 'home-chart');
   for (const [card, amount, count] of [
     ['Collected', '₹4,000', '1 payment'],
@@ -46,7 +44,7 @@ test('each card opens a list with the same total', async ({ page, owner, demo })
     ['Overdue', '₹2,200', '2 dues'],
     ['Next 7 days', '₹3,000', '2 dues'],
   ]) {
-    await button(page, `${card}, ${amount}, ${count}`).click();
+    await button(page, new RegExp(`^${card}, ${amount}, ${count}`)).click();
     await expect(
       page.getByRole('heading', { name: `${amount}, ${card} · ${count}` }),
     ).toBeVisible();
@@ -61,7 +59,7 @@ test('a bar opens its month, whose statement reconciles', async ({ page, owner, 
   await runMarch(owner, demo);
   await signIn(page, owner);
   await button(page, 'April 2027: ₹4,000 collected, ₹4,500 billed').click();
-  await expect(text(page, 'Old arrears')).toBeVisible();
+  await expect(shown(page, 'Old arrears')).toBeVisible();
   await checkScreen(page, 'month');
   const download = page.waitForEvent('download');
   await button(page, 'Share CSV').click();
@@ -108,7 +106,7 @@ test('a failed load never shows 0', async ({ page, owner }) => {
   await signIn(page, owner);
   for (const path of ['/', '/dues', '/months/2027-03', '/reports']) {
     await page.goto(path);
-    await expect(text(page, 'Could not load this')).toBeVisible();
+    await expect(shown(page, 'Could not load this')).toBeVisible();
     await expect(page.getByText('₹')).toHaveCount(0);
     await checkScreen(page, `${path.split('/')[1] || 'home'}-failing`);
   }

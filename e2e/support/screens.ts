@@ -2,10 +2,12 @@ import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const OTHER_SIZES = [
-  { width: 320, height: 640 },
-  { width: 1280, height: 800 },
-];
+const OTHER_SIZES = {
+  320: { width: 320, height: 640 },
+  // Screens scroll inside the window, so only a tall one shows what lies further down.
+  tall: { width: 320, height: 1920 },
+  1280: { width: 1280, height: 800 },
+};
 const LAYOUT_MS = 400;
 
 async function photograph(page: Page, path: string) {
@@ -28,9 +30,9 @@ export async function checkScreen(page: Page, name: string, { allSizes = false }
   if (folder) await photograph(page, join(folder, `${name}.png`));
   if (folder && allSizes) {
     const usual = page.viewportSize()!;
-    for (const size of OTHER_SIZES) {
+    for (const [suffix, size] of Object.entries(OTHER_SIZES)) {
       await page.setViewportSize(size);
-      await photograph(page, join(folder, `${name}-${size.width}.png`));
+      await photograph(page, join(folder, `${name}-${suffix}.png`));
     }
     await page.setViewportSize(usual);
   }

@@ -1,0 +1,4 @@
+export const serverFault = (status: number, message: string) => ({
+  status,
+  json: { error: { code: 'fault', message } },
+});
