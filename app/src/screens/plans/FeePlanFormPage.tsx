@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BLANK_PLAN } from '../../components/plans/planDraft';
 import { PlanInputs } from '../../components/plans/PlanInputs';
-import { FormPage, Page, QueryFallback, showToast } from '../../components/ui';
+import { FormPage, Page, showToast } from '../../components/ui';
 import { useAddPlan, useEditPlan, useFeePlan } from '../../hooks/useFeePlans';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useGo, useParams } from '../../navigation/useGo';
@@ -44,12 +44,6 @@ export function FeePlanFormPage(): ReactElement {
   const sourceId = planId ?? copyOf;
   const source = useFeePlan(sourceId ?? '', Boolean(sourceId));
   const title = t(planId ? 'plans.form.edit' : 'plans.create');
-  if (sourceId && !source.data) {
-    return (
-      <Page title={title}>
-        <QueryFallback query={source} shape="card" />
-      </Page>
-    );
-  }
+  if (sourceId && !source.data) return <Page title={title} query={source} shape="card" />;
   return <PlanEditor title={title} {...{ [planId ? 'saved' : 'original']: source.data }} />;
 }

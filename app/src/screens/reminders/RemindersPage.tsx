@@ -51,12 +51,7 @@ export function RemindersPage(): ReactElement {
     ],
     headerContent: result?.duesReminded ? <MonthResult result={result} /> : null,
   };
-  if (!view)
-    return (
-      <Page {...header} query={query}>
-        {() => null}
-      </Page>
-    );
+  if (!view) return <Page {...header} query={query} />;
 
   const frame: ListFrame = {
     ...header,

@@ -124,9 +124,5 @@ export function StudentDetailPage(): ReactElement {
   );
   const student = query.data ?? kept.data?.pages[0]?.items[0];
   if (student) return <Detail key={studentId} student={student} query={query} />;
-  return (
-    <Page title={t('students.detail.title')} query={query}>
-      {null}
-    </Page>
-  );
+  return <Page title={t('students.detail.title')} query={query} />;
 }

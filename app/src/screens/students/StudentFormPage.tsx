@@ -80,18 +80,8 @@ function NewStudent({ batchId }: { batchId: string | undefined }): ReactElement 
   const { t } = useTranslation();
   const batches = useBatches();
   const plans = useFeePlans();
-  if (!batches.data)
-    return (
-      <Page title={t('students.add')} query={batches}>
-        {null}
-      </Page>
-    );
-  if (!plans.data)
-    return (
-      <Page title={t('students.add')} query={plans}>
-        {null}
-      </Page>
-    );
+  if (!batches.data) return <Page title={t('students.add')} query={batches} />;
+  if (!plans.data) return <Page title={t('students.add')} query={plans} />;
   const openPlanIds = plans.data.filter(({ retired }) => !retired).map(({ id }) => id);
   return <NewStudentForm batchId={batchId} batches={batches.data} openPlanIds={openPlanIds} />;
 }
@@ -136,11 +126,7 @@ function EditStudent({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation();
   const student = useStudent(studentId);
   if (student.data) return <EditStudentForm student={student.data} />;
-  return (
-    <Page title={t('students.form.edit')} query={student}>
-      {null}
-    </Page>
-  );
+  return <Page title={t('students.form.edit')} query={student} />;
 }
 
 export function StudentFormPage(): ReactElement {

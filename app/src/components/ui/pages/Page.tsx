@@ -14,10 +14,17 @@ interface Props<Data> extends FrameProps {
   query?: QueryState<Data>;
   shape?: LoadingShape;
   gap?: number;
+  /** With none, the page shows only that its query is loading or has failed. */
   children?: ReactNode | ((data: Data) => ReactNode);
 }
 
-export function Page<Data>({ query, shape, gap, children, ...frame }: Props<Data>): ReactElement {
+export function Page<Data>({
+  query,
+  shape,
+  gap,
+  children = () => null,
+  ...frame
+}: Props<Data>): ReactElement {
   const refreshControl = usePullToRefresh();
   return (
     <PageFrame {...frame}>
