@@ -7,6 +7,9 @@ import type { ListedStudent } from '../../hooks/useStudents';
 import { useGo } from '../../navigation/useGo';
 import { AppText, Badge, Card, Column, InitialsDisc, Notice, Row } from '../ui';
 
+/** The page's title may cut a longer name short, so the card then spells it out. */
+const LONGEST_TITLE = 20;
+
 /** Who pays for the student, how to reach them, and what keeps reminders from going. */
 export function StudentSummary({ student }: { student: ListedStudent }): ReactElement {
   const { t } = useTranslation();
@@ -24,9 +27,12 @@ export function StudentSummary({ student }: { student: ListedStudent }): ReactEl
         <Row>
           <InitialsDisc name={name} />
           <Column gap={2} grow>
-            <AppText variant="strong">
-              {payerName ? t('students.detail.payer', { name: payerName }) : name}
-            </AppText>
+            {!payerName || name.length > LONGEST_TITLE ? (
+              <AppText variant="strong">{name}</AppText>
+            ) : null}
+            {payerName ? (
+              <AppText variant="strong">{t('students.detail.payer', { name: payerName })}</AppText>
+            ) : null}
             <AppText variant="hint" selectable>
               {formatPhone(payerPhone) || t('students.noPhone')}
             </AppText>

@@ -13,10 +13,10 @@ export interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   return (
-    <Row>
+    <Row style={styles.frame}>
       <Row gap={space.xs} style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
         {icon ? <Icon name={icon} size={13} color={tones[tone].ink} /> : null}
-        <AppText variant="caption" tone={tone}>
+        <AppText variant="caption" tone={tone} style={styles.label}>
           {label}
         </AppText>
       </Row>
@@ -25,5 +25,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
+  label: { flexShrink: 1 },
   badge: { flexShrink: 1, paddingVertical: 3, paddingHorizontal: 10, borderRadius: radius.pill },
 });

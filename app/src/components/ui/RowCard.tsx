@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
@@ -29,6 +29,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Below this, a row with figures has no room for a picture beside a readable name. */
+const ROOMY_WIDTH = 360;
+
 export function RowCard({
   title,
   subtitle,
@@ -45,6 +48,7 @@ export function RowCard({
   children,
 }: Props): ReactElement {
   const hasFigures = Boolean(amount || badge);
+  const hasPicture = useWindowDimensions().width >= ROOMY_WIDTH || !hasFigures;
   const selectable = selected !== undefined;
   const content = (
     <>
@@ -55,8 +59,8 @@ export function RowCard({
           color={selected ? colors.primary : colors.muted}
         />
       ) : null}
-      {initials && !selectable ? <InitialsDisc name={initials} /> : null}
-      {icon ? <IconTile icon={icon} tone={tone} size={44} /> : null}
+      {initials && hasPicture && !selectable ? <InitialsDisc name={initials} /> : null}
+      {icon && hasPicture ? <IconTile icon={icon} tone={tone} size={44} /> : null}
       <Column gap={2} grow>
         <AppText variant="strong" numberOfLines={2}>
           {title}
