@@ -1,13 +1,12 @@
 import { paymentFields } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
-import { siblingShares } from '@fees/core/ledger/familySplit';
 import {
   lateFeesInTheWay,
   likelyDuplicate,
   previewPayment,
   type DraftPayment,
 } from '@fees/core/ledger/paymentPreview';
-import { sumOf } from '@fees/core/money';
+import { sumOf, type Money } from '@fees/core/money';
 import memoize from 'lodash/memoize';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -32,6 +31,8 @@ import {
 } from '../ui';
 import { ChosenDueField, MethodField, ReferenceField } from './PaymentInputs';
 import { PaymentPreviewCard } from './PaymentPreviewCard';
+import { SiblingOffer } from './SiblingOffer';
+import { useFamilySplit } from './useFamilySplit';
 
 interface Props {
   payer: Payer;
@@ -50,7 +51,6 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
   const payer = frozen ?? current;
   const { ledger } = payer;
   const record = usePaymentRecording();
-  const [splitChoice, setSplitChoice] = useState<boolean>();
   // One id per sibling, so that saving again records nobody twice.
   const [paymentIdFor] = useState(() => memoize<(siblingId: string) => string>(() => newId()));
   const [waiving, setWaiving] = useState(false);
@@ -72,7 +72,7 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
       if (duplicateWarning && !(await askAboutDuplicate(duplicateWarning))) return false;
       setFrozen(payer);
       const parts = [
-        { id, student: payer, fields: { amount: values.amount - forSiblings, waiveLateFees } },
+        { id, student: payer, fields: { amount: ownAmount, waiveLateFees } },
         ...shares.map(({ sibling, amount }) => ({
           id: paymentIdFor(sibling.id),
           student: sibling,
@@ -102,13 +102,8 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
   });
 
   const typed = paymentFields.safeParse(useWatch({ control: form.control })).data;
-  const offered = siblingShares(typed?.amount ?? 0, payer.balance, payer.siblings);
-  const familyBalance = payer.balance + sumOf(payer.siblings, ({ balance }) => balance);
-  // A student who owes nothing may be paying ahead, so that is never split unasked.
-  const splitting = splitChoice ?? (payer.balance > 0 && typed?.amount === familyBalance);
-  const shares = splitting ? offered : [];
-  const forSiblings = sumOf(shares, ({ amount }) => amount);
-  const ownAmount = (typed?.amount ?? 0) - forSiblings;
+  const split = useFamilySplit(payer, typed?.amount ?? 0);
+  const { shares, ownAmount } = split;
   const draft: DraftPayment | undefined =
     typed && ownAmount > 0 ? { ...typed, amount: ownAmount, id: 'draft' } : undefined;
   const waivable = ledger && draft && can('owner') ? lateFeesInTheWay(ledger, draft, today) : [];
@@ -129,10 +124,12 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
       confirmLabel: t('payments.form.saveAnyway'),
     });
 
+  const setAmount = (amount: Money): void =>
+    form.setValue('amount', amount, { shouldValidate: true });
+
   function suggestFor(id: string): void {
     const amount = leftOn(id);
-    if (amount && !form.getFieldState('amount').isDirty)
-      form.setValue('amount', amount, { shouldValidate: true });
+    if (amount && !form.getFieldState('amount').isDirty) setAmount(amount);
   }
 
   const nextDue = payer.balance === 0 && !typed ? openDues[0] : undefined;
@@ -169,37 +166,10 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
             period: nextDue.periodLabel,
             amount: money(nextDue.unsettled),
           })}
-          onPress={() => form.setValue('amount', nextDue.unsettled, { shouldValidate: true })}
+          onPress={() => setAmount(nextDue.unsettled)}
         />
       ) : null}
-      {offered.length > 0 ? (
-        <SettingsGroup>
-          <SwitchRow
-            title={offered
-              .map(({ sibling, amount }) =>
-                t('payments.form.siblingShare', { amount: money(amount), name: sibling.name }),
-              )
-              .join(', ')}
-            hint={t('payments.form.siblingHint')}
-            value={splitting}
-            onChange={setSplitChoice}
-          />
-        </SettingsGroup>
-      ) : null}
-      {offered.length === 0 && payer.siblings.length > 0 ? (
-        <Button
-          small
-          variant="soft"
-          label={t('payments.form.withSiblings', {
-            names: payer.siblings.map(({ name }) => name).join(', '),
-            amount: money(familyBalance),
-          })}
-          onPress={() => {
-            form.setValue('amount', familyBalance, { shouldValidate: true });
-            setSplitChoice(true);
-          }}
-        />
-      ) : null}
+      <SiblingOffer siblings={payer.siblings} split={split} onAmount={setAmount} />
       {duplicateWarning ? (
         <Notice
           tone="warning"
@@ -223,7 +193,10 @@ export function PaymentForm({ payer: current, dueId }: Props): ReactElement {
       <DateField form={form} name="paidOn" label={t('payments.fields.paidOn')} max={today} />
       <ReferenceField form={form} name="reference" />
       {ledger && draft ? (
-        <PaymentPreviewCard preview={previewPayment(ledger, { ...draft, waiveLateFees }, today)} />
+        <PaymentPreviewCard
+          preview={previewPayment(ledger, { ...draft, waiveLateFees }, today)}
+          siblings={shares}
+        />
       ) : null}
       {ledger ? null : (
         <Notice
