@@ -14,6 +14,7 @@ import type { Money } from '@fees/core/money';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { i18n } from '../i18n';
+import { joinFacts } from '../i18n/joinFacts';
 import { instituteApi } from '../services/http';
 import type { Delivery } from '../services/outbox';
 import {
@@ -77,9 +78,11 @@ export function usePaymentRecording(): (
       path: paymentPath(id),
       body,
       title: i18n.t('payments.queuedPayment', { name: studentName }),
-      detail: [formatDay(body.paidOn), i18n.t(`payments.methods.${body.method}`), body.reference]
-        .filter(Boolean)
-        .join(' · '),
+      detail: joinFacts([
+        formatDay(body.paidOn),
+        i18n.t(`payments.methods.${body.method}`),
+        body.reference,
+      ]),
       amount: body.amount,
     });
 }

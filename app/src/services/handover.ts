@@ -9,7 +9,7 @@ export interface OutgoingText {
   body: string;
 }
 
-export function messageLink(channel: Channel, { toPhone, body }: OutgoingText): string {
+function messageLink(channel: Channel, { toPhone, body }: OutgoingText): string {
   const text = encodeURIComponent(body);
   if (channel === 'whatsapp') return `https://wa.me/${toPhone.replace(/\D/g, '')}?text=${text}`;
   const isApple = Platform.select({

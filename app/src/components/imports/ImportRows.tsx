@@ -4,6 +4,7 @@ import { formatPhone } from '@fees/core/phone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
+import { joinFacts } from '../../i18n/joinFacts';
 import { AppText, Button, Column, RowCard } from '../ui';
 
 const ROWS_AT_ONCE = 25;
@@ -34,14 +35,12 @@ function ImportRowCard({ row }: { row: ImportRow }): ReactElement {
   return (
     <RowCard
       title={student.name || t('imports.noName')}
-      subtitle={[t('imports.line', { line }), student.batch].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([t('imports.line', { line }), student.batch])}
       amount={student.fee === null ? undefined : money(student.fee)}
       badge={{ label: t(`imports.badges.${state}`), tone: BADGE_TONES[state] }}
     >
       <Column gap={4}>
-        {state === 'skipped' ? null : (
-          <AppText variant="hint">{details.filter(Boolean).join(' · ')}</AppText>
-        )}
+        {state === 'skipped' ? null : <AppText variant="hint">{joinFacts(details)}</AppText>}
         {problems.map(({ field, message, blocks }) => (
           <AppText key={field + message} variant="hint" tone={blocks ? 'danger' : 'warning'}>
             {message}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../../hooks/useOutbox';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 import { Notice } from '../ui/Notice';
 
@@ -20,7 +21,7 @@ export function SyncNotice(): ReactElement | null {
     <Notice
       tone={refused > 0 ? 'danger' : 'info'}
       icon="cloud-upload-outline"
-      title={counts.filter(Boolean).join(' · ')}
+      title={joinFacts(counts)}
       message={t('outbox.notCounted')}
       action={{ label: t('outbox.review'), onPress: () => go.to('Outbox') }}
     />

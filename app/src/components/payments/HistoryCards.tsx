@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useMoney } from '../../hooks/useMembership';
 import { useRefundUndoing } from '../../hooks/usePayments';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 import { Button, confirm, RowCard, showToast } from '../ui';
-
-const joined = (...parts: string[]): string => parts.filter(Boolean).join(' · ');
 
 export function ReceivedCard({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
@@ -20,11 +19,11 @@ export function ReceivedCard({ payment }: { payment: Payment }): ReactElement {
       icon="receipt-outline"
       tone={tone}
       title={formatDay(payment.paidOn)}
-      subtitle={joined(
+      subtitle={joinFacts([
         t('payments.receiptNumber', { number: payment.receiptNumber }),
         t(`payments.methods.${payment.method}`),
         payment.reference,
-      )}
+      ])}
       amount={money(payment.amount)}
       amountTone={tone}
       badge={isVoid ? { label: t('payments.deleted'), tone: 'danger' } : undefined}
@@ -56,7 +55,7 @@ export function RefundedCard({ refund, name }: { refund: Refund; name: string })
       icon="return-down-back-outline"
       tone="warning"
       title={formatDay(refund.refundedOn)}
-      subtitle={joined(t(`payments.methods.${refund.method}`), refund.note)}
+      subtitle={joinFacts([t(`payments.methods.${refund.method}`), refund.note])}
       amount={`−${amount}`}
       amountTone="warning"
       badge={{ label: t('payments.refund.title'), tone: 'warning' }}

@@ -4,6 +4,8 @@ import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { useCan } from '../../hooks/useMembership';
 import { useOwnerAlerts } from '../../hooks/useOwnerAlerts';
 import { useAlertDismissal, useReminderSummary } from '../../hooks/useReminders';
+import { useInstantFormat } from '../../hooks/useToday';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 import { deviceAlerts } from '../../platform/deviceAlerts';
 import { Notice, RowCard } from '../ui';
@@ -38,16 +40,18 @@ export function HomeNotices(): ReactElement {
   const { data: summary } = useReminderSummary();
   const { permission } = useAlertPermission();
   const alerts = useOwnerAlerts();
+  // An alert's figures are of its own time, and may differ from those around it.
+  const formatInstant = useInstantFormat();
   const dismiss = useAlertDismissal();
   const { openSettings } = deviceAlerts;
   return (
     <>
-      {alerts?.map(({ id, title, body }) => (
+      {alerts?.map(({ id, title, body, at }) => (
         <Notice
           key={id}
           tone="violet"
           icon="notifications-outline"
-          title={title}
+          title={joinFacts([title, formatInstant(at)])}
           message={body}
           onDismiss={() => dismiss(id)}
         />

@@ -11,6 +11,7 @@ import {
   useRetryAll,
 } from '../../hooks/useReminders';
 import { useInstantFormat } from '../../hooks/useToday';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 import { AppText, Button, ChipBar, confirm, ListPage, RowCard, showToast } from '../ui';
 import type { ListFrame } from './listFrame';
@@ -48,7 +49,7 @@ function LogRow({ row }: { row: LoggedReminder }): ReactElement {
       badge={reminderBadge(row.status)}
       onPress={() => go.to('StudentDetail', { studentId: row.studentId })}
     >
-      <AppText variant="hint">{recipient.filter(Boolean).join(' · ')}</AppText>
+      <AppText variant="hint">{joinFacts(recipient)}</AppText>
       {row.body ? <TextBubble body={row.body} /> : null}
       {why ? (
         <AppText variant="chip" tone={row.status === 'failed' ? 'danger' : 'neutral'}>

@@ -12,6 +12,8 @@ interface Props {
   rule: z.ZodString;
   /** Shown under the field, and on the row while there is no value. */
   hint?: string;
+  /** For an address, which takes no capitals or corrections. */
+  inputMode?: 'email';
   onChange: (value: string) => Promise<unknown>;
 }
 
@@ -20,6 +22,7 @@ function TextSheet({
   value,
   rule,
   hint,
+  inputMode,
   onChange,
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
@@ -36,7 +39,9 @@ function TextSheet({
         label={title}
         hint={hint}
         autoFocus
-        autoCapitalize="words"
+        inputMode={inputMode}
+        autoCapitalize={inputMode ? 'none' : 'words'}
+        autoCorrect={!inputMode}
         onSubmitEditing={form.submit}
       />
     </FormSheet>

@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Coaching Fees',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

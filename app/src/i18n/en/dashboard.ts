@@ -98,6 +98,7 @@ export const dashboard = {
     empty: 'Nothing was collected in {{month}}.',
     net: 'Net collected',
     afterRefunds: 'After {{amount}} refunded',
+    noRefunds: 'No refunds',
     split: 'What it paid for',
     thisMonth: "This month's fees",
     arrears: 'Old arrears',

@@ -180,7 +180,6 @@ export const reminders = {
     time: 'Time, channel and sender',
     upi: 'UPI id',
     upiHint: 'Put in every reminder, so payers can pay at once',
-    upiField: 'Leave it empty to send reminders without one.',
     alerts: 'Notify me',
     alertsHint: 'The daily summary, and when a text fails',
     permissions: { granted: 'On', denied: 'Off', unasked: 'Turn on' },

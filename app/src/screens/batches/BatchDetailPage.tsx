@@ -99,6 +99,7 @@ function BatchStudents({ batch }: { batch: Batch }): ReactElement {
             {can('attendance') ? (
               <Button
                 icon="checkmark-done"
+                variant={batch.studentCount > 0 ? 'solid' : 'soft'}
                 label={t('batches.attendance.title')}
                 onPress={() => go.to('Attendance', { batchId })}
               />

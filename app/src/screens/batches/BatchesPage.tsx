@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BlankSlate, Page, RowCard } from '../../components/ui';
 import { useBatches } from '../../hooks/useBatches';
 import { useCan } from '../../hooks/useMembership';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 
 export function BatchesPage(): ReactElement {
@@ -38,7 +39,7 @@ export function BatchesPage(): ReactElement {
               icon="albums-outline"
               tone={archived ? 'neutral' : 'violet'}
               title={name}
-              subtitle={[subjectNames.join(', '), schedule].filter(Boolean).join(' · ')}
+              subtitle={joinFacts([subjectNames.join(', '), schedule])}
               badge={
                 archived
                   ? { label: t('students.archived'), tone: 'neutral' }

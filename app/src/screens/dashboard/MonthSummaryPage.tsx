@@ -81,7 +81,11 @@ export function MonthSummaryPage(): ReactElement {
               quiet
               label={t('dashboard.month.net')}
               value={money(summary.net)}
-              hint={t('dashboard.month.afterRefunds', { amount: money(summary.refunded) })}
+              hint={
+                summary.refunded > 0
+                  ? t('dashboard.month.afterRefunds', { amount: money(summary.refunded) })
+                  : t('dashboard.month.noRefunds')
+              }
               icon="swap-vertical-outline"
             />
           </FigureGrid>

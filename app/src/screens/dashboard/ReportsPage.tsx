@@ -18,6 +18,7 @@ import {
 import { useMoney } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { useCsvExport, useDefaulters, useRevenue } from '../../hooks/useTotals';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 import type { CsvRequest } from '../../services/totals';
 
@@ -125,7 +126,7 @@ function DefaultersReport(frame: Frame): ReactElement {
       renderItem={({ id, name, payerName, overdue, dues, daysLate }) => (
         <RowCard
           title={name}
-          subtitle={`${payerName} · ${t('dashboard.dues', { count: dues })}`}
+          subtitle={joinFacts([payerName, t('dashboard.dues', { count: dues })])}
           initials={name}
           amount={money(overdue)}
           badge={{ label: t('dashboard.daysLate', { count: daysLate }), tone: 'danger' }}

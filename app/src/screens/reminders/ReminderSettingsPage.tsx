@@ -1,19 +1,11 @@
 import { instituteEdit } from '@fees/core/api/institutes';
 import { LANGUAGES, STAGES } from '@fees/core/reminders/wording';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FormSheet,
-  Page,
-  SettingsGroup,
-  SettingsRow,
-  showToast,
-  SwitchRow,
-  TextField,
-} from '../../components/ui';
+import { TextSetting } from '../../components/settings/TextSetting';
+import { Page, SettingsGroup, SettingsRow, showToast, SwitchRow } from '../../components/ui';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { usePause, useReminderSettings } from '../../hooks/useReminders';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSettings, useSettingsChange } from '../../hooks/useSettings';
 import { useGo } from '../../navigation/useGo';
 import { deviceAlerts } from '../../platform/deviceAlerts';
@@ -24,34 +16,6 @@ const STAGE_LOOKS = {
   overdue: { icon: 'alarm-outline', tone: 'warning' },
 } as const;
 
-function UpiSheet({ upiId, onClose }: { upiId: string; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const save = useSettingsChange();
-  const form = useSchemaForm({
-    schema: instituteEdit,
-    defaultValues: { upiId },
-    async onSubmit(values) {
-      await save(values);
-      onClose();
-      showToast(t('common.saved'));
-    },
-  });
-  const label = t('reminders.settings.upi');
-  return (
-    <FormSheet form={form} title={label} onClose={onClose}>
-      <TextField
-        form={form}
-        name="upiId"
-        label={label}
-        hint={t('reminders.settings.upiField')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-    </FormSheet>
-  );
-}
-
 export function ReminderSettingsPage(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
@@ -59,7 +23,7 @@ export function ReminderSettingsPage(): ReactElement {
   const { data: institute } = useSettings();
   const setPaused = usePause();
   const { permission, ask } = useAlertPermission();
-  const [editingUpi, setEditingUpi] = useState(false);
+  const save = useSettingsChange();
   return (
     <Page title={t('reminders.settings.title')} query={query}>
       {({ paused, wordings }) => (
@@ -73,13 +37,18 @@ export function ReminderSettingsPage(): ReactElement {
               value={paused}
               onChange={setPaused}
             />
-            <SettingsRow
-              icon="wallet-outline"
-              tone="success"
-              title={t('reminders.settings.upi')}
-              hint={institute?.upiId || t('reminders.settings.upiHint')}
-              onPress={() => setEditingUpi(true)}
-            />
+            {institute ? (
+              <TextSetting
+                icon="wallet-outline"
+                tone="success"
+                title={t('reminders.settings.upi')}
+                hint={t('reminders.settings.upiHint')}
+                inputMode="email"
+                rule={instituteEdit.shape.upiId.unwrap()}
+                value={institute.upiId}
+                onChange={(upiId) => save({ upiId }).then(() => showToast(t('common.saved')))}
+              />
+            ) : null}
             <SettingsRow
               icon="options-outline"
               title={t('reminders.settings.time')}
@@ -120,9 +89,6 @@ export function ReminderSettingsPage(): ReactElement {
               ))}
             </SettingsGroup>
           ))}
-          {editingUpi && institute ? (
-            <UpiSheet upiId={institute.upiId} onClose={() => setEditingUpi(false)} />
-          ) : null}
         </>
       )}
     </Page>
