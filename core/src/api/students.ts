@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FEE_STATUSES } from '../ledger/status';
-import { amount, clientId, email, id, line, pageQuery, text } from './common';
+import { amount, clientId, email, id, line, pageOf, pageQuery, text } from './common';
 import { feeFields } from './fees';
 
 export const MAX_BATCHES = 20;
@@ -74,3 +74,14 @@ export const rosterEntry = student.pick({
   feeStatus: true,
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
+
+export const rosterQuery = z.object({
+  /** The digests of the parts that the device already holds, joined by full stops. */
+  held: z.string().max(4000).optional(),
+});
+
+/** `items` holds the students of each part in turn, but for the parts that were held. */
+export const roster = pageOf(rosterEntry).extend({
+  parts: z.array(z.object({ digest: z.string(), size: z.number() })),
+});
+export type Roster = z.output<typeof roster>;

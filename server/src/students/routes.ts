@@ -1,7 +1,8 @@
 import { pageOf } from '@fees/core/api/common';
 import {
   newStudent,
-  rosterEntry,
+  roster,
+  rosterQuery,
   student,
   studentEdit,
   studentQuery,
@@ -14,6 +15,7 @@ import { createStudents } from './create';
 import { deleteStudent, editStudent } from './edit';
 import { listStudents } from './list';
 import { listRoster } from './roster';
+import { withoutHeldParts } from './rosterParts';
 import { describeStudent } from './views';
 
 const setsAmounts = (input: NewStudent): boolean =>
@@ -32,10 +34,11 @@ export const studentRoutes: Route[] = [
   readRoute({
     method: 'GET',
     path: '/roster',
-    summary: 'Every student with their batches, in one page, for use offline',
+    summary: 'Every student with their batches, for use offline, less the parts already held',
     need: 'member',
-    answer: pageOf(rosterEntry),
-    handle: async (scope) => ({ items: await listRoster(scope), nextCursor: null }),
+    query: rosterQuery,
+    answer: roster,
+    handle: async (scope, { query }) => withoutHeldParts(await listRoster(scope), query.held),
   }),
   changeRoute({
     method: 'PATCH',
