@@ -1,7 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useFonts } from 'expo-font';
-import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -10,25 +9,15 @@ import { Overlays } from './src/components/ui/Overlays';
 import './src/i18n';
 import { SessionSwitch } from './src/navigation/SessionSwitch';
 import { store } from './src/redux/store';
-import { distrustStoredCache, persistOptions, queryClient } from './src/services/queryClient';
+import { distrustStoredCache, persistOptions } from './src/services/deviceCache';
+import { queryClient } from './src/services/queryClient';
 import { restoreSession } from './src/services/session';
 import { colors, sizes } from './src/theme';
-import { FONT_FILES } from './src/theme/fontFiles';
 
 void preventAutoHideAsync();
+void restoreSession();
 
-export function App(): ReactElement | null {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const ready = fontsLoaded || fontError !== null;
-
-  useEffect(() => {
-    void restoreSession();
-  }, []);
-  useEffect(() => {
-    if (ready) void hideAsync();
-  }, [ready]);
-
-  if (!ready) return null;
+export function App(): ReactElement {
   return (
     <Provider store={store}>
       <PersistQueryClientProvider

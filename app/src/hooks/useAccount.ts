@@ -12,7 +12,8 @@ import {
 } from '../services/account';
 import { signOut } from '../services/session';
 import { showToast } from '../services/toast';
-import { useInstituteMutation, usePagedQuery, type PagedQuery } from './useInstituteData';
+import { useInstituteMutation } from './useInstituteData';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { refreshMe } from './useMe';
 import { discardEntry, useOutbox } from './useOutbox';
 

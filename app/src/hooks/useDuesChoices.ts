@@ -7,6 +7,7 @@ import {
 } from '@fees/core/api/dueList';
 import { monthOf, type Day, type Month } from '@fees/core/calendar';
 import type { PaymentMethod } from '@fees/core/ledger/types';
+import { useMemo } from 'react';
 import { useGo, useParams } from '../navigation/useGo';
 import type { SortedDueFilter } from '../services/totals';
 import { useToday } from './useToday';
@@ -46,32 +47,29 @@ const WIDE_OPEN = {
   search: undefined,
 };
 
+/** All but the search's text, so that typing leaves the chips alone. */
 export function useDuesChoices(): DuesChoices {
   const { setParams } = useGo();
   const params = useParams('Dues');
   const today = useToday();
-  const { datedIn, day, batchId, feePlanId, method, search, sort = 'date' } = params;
+  const { datedIn, day, batchId, feePlanId, method, sort = 'date' } = params;
+  const isSearched = Boolean(params.search);
   const filter = DUE_FILTERS.find((name) => name === params.filter) ?? 'toCollect';
   const view = params.filter === 'collected' ? 'collected' : filter;
   const month = monthSchema.safeParse(params.month).data ?? monthOf(today);
-  const asOfToday = view === 'overdue' || view === 'next7Days';
-  const dues = {
-    filter,
-    batchId,
-    feePlanId,
-    search,
-    sort,
-    ...(asOfToday ? { datedIn } : { month }),
-  };
-  const narrowing =
-    view === 'collected' ? [day, method] : [batchId, feePlanId, asOfToday && datedIn];
-  return {
-    view,
-    asOfToday,
-    dues,
-    payments: { month, day, method, search },
-    isNarrowed: [search, ...narrowing].some(Boolean),
-    choose: setParams,
-    clear: () => setParams(WIDE_OPEN),
-  };
+  return useMemo(() => {
+    const asOfToday = view === 'overdue' || view === 'next7Days';
+    const dues = { filter, batchId, feePlanId, sort, ...(asOfToday ? { datedIn } : { month }) };
+    const narrowing =
+      view === 'collected' ? [day, method] : [batchId, feePlanId, asOfToday && datedIn];
+    return {
+      view,
+      asOfToday,
+      dues,
+      payments: { month, day, method },
+      isNarrowed: isSearched || narrowing.some(Boolean),
+      choose: setParams,
+      clear: () => setParams(WIDE_OPEN),
+    };
+  }, [view, filter, month, datedIn, day, batchId, feePlanId, method, sort, isSearched, setParams]);
 }

@@ -1,19 +1,22 @@
 import type { Page } from '@fees/core/api/common';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type QueryKey,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { instituteApi, type Api } from '../services/http';
-import { instituteKey, KEPT_ON_DEVICE, queryClient } from '../services/queryClient';
-import { useInSight } from './useInSight';
+import {
+  instituteKey,
+  KEPT_ON_DEVICE,
+  queryClient,
+  refreshInstitute,
+  STALE_MS,
+} from '../services/queryClient';
 import { useMembership } from './useMembership';
+import { useInSight, useOnSight } from './useSight';
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -25,27 +28,37 @@ export interface ReadOptions {
   staleMs?: number;
 }
 
-export type PagedQuery<Answer> = UseInfiniteQueryResult<InfiniteData<Answer>>;
-
-interface Scope {
+interface ReadScope {
   api: Api;
-  options: { queryKey: QueryKey; enabled: boolean; placeholderData?: typeof keepPreviousData };
+  options: {
+    queryKey: QueryKey;
+    enabled: () => boolean;
+    staleTime: number;
+    placeholderData?: typeof keepPreviousData;
+  };
 }
 
-function useScope(
+export function useReadScope(
   key: QueryKey,
-  { enabled = true, persist, keepPrevious, staleMs }: ReadOptions,
-): Scope {
+  { enabled = true, persist, keepPrevious, staleMs = STALE_MS }: ReadOptions,
+): ReadScope {
   const { instituteId } = useMembership();
-  const inSight = useInSight();
+  const queryKey = [...instituteKey(instituteId), ...key];
+  // A covered screen keeps its figures, and reads them again when it is next seen.
+  const isInSight = useInSight();
+  useOnSight(() => {
+    void queryClient.refetchQueries(
+      { queryKey, exact: true, predicate: (query) => query.isStaleByTime(staleMs) },
+      { cancelRefetch: false },
+    );
+  });
   return {
     api: instituteApi(instituteId),
     options: {
-      queryKey: [...instituteKey(instituteId), ...key],
-      // A covered screen keeps its figures, and reads them again when it is next seen.
-      enabled: enabled && inSight,
+      queryKey,
+      enabled: () => enabled && isInSight(),
+      staleTime: staleMs,
       ...(keepPrevious && { placeholderData: keepPreviousData }),
-      ...(staleMs && { staleTime: staleMs }),
       ...(persist && KEPT_ON_DEVICE),
     },
   };
@@ -56,22 +69,8 @@ export function useInstituteQuery<Answer>(
   read: (api: Api) => Promise<Answer>,
   readOptions: ReadOptions = {},
 ): UseQueryResult<Answer> {
-  const { api, options } = useScope(key, readOptions);
+  const { api, options } = useReadScope(key, readOptions);
   return useQuery<Answer>({ ...options, queryFn: () => read(api) });
-}
-
-export function usePagedQuery<Answer extends Page<unknown>>(
-  key: QueryKey,
-  read: (api: Api, cursor: string | undefined) => Promise<Answer>,
-  readOptions: ReadOptions = {},
-): PagedQuery<Answer> {
-  const { api, options } = useScope([...key, 'pages'], readOptions);
-  return useInfiniteQuery<Answer, Error, InfiniteData<Answer>, QueryKey, string | undefined>({
-    ...options,
-    queryFn: ({ pageParam }) => read(api, pageParam),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-  });
 }
 
 /** Follows the cursor to the end, for short lists that fill a picker. */
@@ -89,9 +88,6 @@ export async function readAllPages<Item>(
   }
   return items;
 }
-
-export const refreshInstitute = (instituteId: string): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: instituteKey(instituteId) });
 
 /** One change can move any total, so every query of the institute is stale after it. */
 export function useInstituteMutation<Answer, Input = void>(

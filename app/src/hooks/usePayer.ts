@@ -34,7 +34,7 @@ export function usePayer(studentId: string): { payer?: Payer; query: UseQueryRes
   const today = useToday();
   const query = usePayerLedger(studentId);
   const roster = useWholeRoster(SIBLINGS_STALE_MS);
-  const everyone = roster.data?.pages[0]?.items ?? [];
+  const everyone = roster.data?.items ?? [];
   const listed = everyone.find(({ id }) => id === studentId);
   // Offline, a ledger left over from earlier must not outrank a newer balance.
   const isLeftOver = query.isPaused && query.dataUpdatedAt < roster.dataUpdatedAt;

@@ -27,13 +27,9 @@ import {
   paymentPath,
 } from '../services/payments';
 import { serverClock } from '../services/serverClock';
-import {
-  useInstituteMutation,
-  useInstituteQuery,
-  usePagedQuery,
-  type PagedQuery,
-} from './useInstituteData';
+import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
 import { useMembership } from './useMembership';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useOutboxEntries, useOutboxSend } from './useOutbox';
 
 export const useReceipt = (paymentId: string): UseQueryResult<Receipt> =>

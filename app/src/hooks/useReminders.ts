@@ -5,12 +5,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Api } from '../services/http';
 import * as service from '../services/reminders';
-import {
-  useInstituteMutation,
-  useInstituteQuery,
-  usePagedQuery,
-  type PagedQuery,
-} from './useInstituteData';
+import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const KEPT = { persist: true };
 

@@ -1,16 +1,25 @@
 import type { Page } from '@fees/core/api/common';
-import type { RosterEntry } from '@fees/core/api/students';
+import type { Roster, RosterEntry } from '@fees/core/api/students';
 import { MINUTE_MS } from '@fees/core/calendar';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getRoster } from '../services/students';
+import { readRoster } from '../services/roster';
 import { useBatches } from './useBatches';
-import { usePagedQuery, type PagedQuery } from './useInstituteData';
+import { useReadScope } from './useInstituteData';
+import type { Listing } from './usePagedQuery';
 
 const BACKGROUND_STALE_MS = 5 * MINUTE_MS;
 const ON_SCREEN_STALE_MS = MINUTE_MS;
 
-export const useWholeRoster = (staleMs = BACKGROUND_STALE_MS): PagedQuery<Page<RosterEntry>> =>
-  usePagedQuery(['roster'], getRoster, { persist: true, staleMs });
+export function useWholeRoster(staleMs = BACKGROUND_STALE_MS): UseQueryResult<Roster> {
+  const { api, options } = useReadScope(['roster'], { persist: true, staleMs });
+  return useQuery<Roster>({
+    ...options,
+    queryFn: ({ client, queryKey }) => readRoster(api, client.getQueryData(queryKey)),
+    // `readRoster` keeps what has not changed, without comparing every student.
+    structuralSharing: false,
+  });
+}
 
 /** Mounted with the app, so that every batch and student is there offline, opened or not. */
 export function useOfflineRosters(): void {
@@ -22,13 +31,12 @@ export function useOfflineRosters(): void {
 export function useRoster<Item>(
   pick: (everyone: RosterEntry[]) => Item[],
   staleMs = ON_SCREEN_STALE_MS,
-): PagedQuery<Page<Item>> {
+): Listing<Page<Item>> {
   const roster = useWholeRoster(staleMs);
-  const { data } = roster;
-  const picked = useMemo(
-    () =>
-      data && { ...data, pages: data.pages.map((page) => ({ ...page, items: pick(page.items) })) },
-    [data, pick],
+  const everyone = roster.data?.items;
+  const data = useMemo(
+    () => everyone && { pages: [{ items: pick(everyone), nextCursor: null }] },
+    [everyone, pick],
   );
-  return { ...roster, data: picked } as unknown as PagedQuery<Page<Item>>;
+  return { ...roster, data, listKey: pick };
 }

@@ -17,19 +17,15 @@ import {
   listStudents,
   setStudentArchived,
 } from '../services/students';
-import {
-  useInstituteMutation,
-  useInstituteQuery,
-  usePagedQuery,
-  type PagedQuery,
-} from './useInstituteData';
+import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
+import { usePagedQuery, type Listing } from './usePagedQuery';
 import { useRoster } from './useRoster';
 
 /** Offline, only what the roster holds is known. */
 export type ListedStudent = RosterEntry & Partial<Student>;
 
 /** The server's list, or the same list from the device while the server is out of reach. */
-export function useStudents(filter: StudentFilter = {}): PagedQuery<Page<ListedStudent>> {
+export function useStudents(filter: StudentFilter = {}): Listing<Page<ListedStudent>> {
   const { search = '', batchId, feeStatus, status = 'active' } = filter;
   const served = usePagedQuery(
     ['students', filter],
@@ -50,7 +46,7 @@ export function useStudents(filter: StudentFilter = {}): PagedQuery<Page<ListedS
   const kept = useRoster(pick);
   if (!isOutOfReach || !kept.data) return served;
   const { data, dataUpdatedAt } = kept;
-  return { ...served, data, dataUpdatedAt, hasNextPage: false } as PagedQuery<Page<ListedStudent>>;
+  return { ...served, data, dataUpdatedAt, hasNextPage: false };
 }
 
 export const useStudent = (id: string): UseQueryResult<Student> =>

@@ -11,7 +11,8 @@ import {
   sendInvite,
   type AccessChange,
 } from '../services/team';
-import { useInstituteMutation, usePagedQuery, type PagedQuery } from './useInstituteData';
+import { useInstituteMutation } from './useInstituteData';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { refreshMe } from './useMe';
 
 export const useTeam = (): PagedQuery<Page<Teammate>> =>

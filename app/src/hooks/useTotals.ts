@@ -22,25 +22,32 @@ import {
   type CsvRequest,
   type SortedDueFilter,
 } from '../services/totals';
-import { useInstituteQuery, usePagedQuery, type PagedQuery } from './useInstituteData';
+import { useInstituteQuery } from './useInstituteData';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useCan, useMembership } from './useMembership';
 
-// No query here keeps the previous answer: one month's figures must never stand under another's name.
+// No query here uses `keepPrevious`: one month's figures must never stand under another's name.
 
 export const useDashboard = (month: Month): UseQueryResult<Dashboard> =>
   useInstituteQuery(['dashboard', month], (api) => getDashboard(api, month), { persist: true });
 
-export const useDueList = (filter: SortedDueFilter, enabled: boolean): PagedQuery<DueList> =>
-  usePagedQuery(['dueList', filter], (api, cursor) => listDues(api, filter, cursor), {
+export function useDueList(filter: SortedDueFilter, enabled: boolean): PagedQuery<DueList> {
+  const { search, ...unsearched } = filter;
+  return usePagedQuery(['dueList', unsearched], (api, cursor) => listDues(api, filter, cursor), {
     enabled,
-    persist: !filter.search,
+    search,
+    persist: true,
   });
+}
 
-export const useCollected = (filter: PaymentFilter, enabled: boolean): PagedQuery<PaymentList> =>
-  usePagedQuery(['collected', filter], (api, cursor) => listCollected(api, filter, cursor), {
-    enabled,
-    persist: !filter.search,
-  });
+export function useCollected(filter: PaymentFilter, enabled: boolean): PagedQuery<PaymentList> {
+  const { search, ...unsearched } = filter;
+  return usePagedQuery(
+    ['collected', unsearched],
+    (api, cursor) => listCollected(api, filter, cursor),
+    { enabled, search, persist: true },
+  );
+}
 
 export const useMonthSummary = (month: Month): UseQueryResult<MonthSummary> =>
   useInstituteQuery(['monthSummary', month], (api) => getMonthSummary(api, month), {

@@ -9,6 +9,7 @@ import { MembershipContext } from '../hooks/useMembership';
 import { signOutWithWarning, useOutboxSync } from '../hooks/useOutbox';
 import { useClientState } from '../redux/store';
 import { space } from '../theme';
+import { InstituteUpkeep } from './InstituteUpkeep';
 import { InstituteStack, WelcomeStack } from './Stacks';
 
 export function SignedInApp(): ReactElement {
@@ -36,6 +37,7 @@ export function SignedInApp(): ReactElement {
       {membership ? (
         <MembershipContext key={membership.instituteId} value={membership}>
           <InstituteStack />
+          <InstituteUpkeep />
         </MembershipContext>
       ) : (
         <WelcomeStack />

@@ -7,13 +7,9 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { refreshInstitute } from '../hooks/useInstituteData';
+import type { ReactElement } from 'react';
 import { useMe } from '../hooks/useMe';
 import { useCan, useMembership } from '../hooks/useMembership';
-import { useDeviceNotifications } from '../hooks/useOwnerAlerts';
-import { useOfflineRosters } from '../hooks/useRoster';
-import { useToday } from '../hooks/useToday';
 import { CreateInstitutePage } from '../screens/auth/CreateInstitutePage';
 import { refreshStale } from '../services/queryClient';
 import { colors } from '../theme';
@@ -64,22 +60,8 @@ function TabScreens(): ReactElement {
   );
 }
 
-/** Dues turn overdue at midnight, so every figure is read again. */
-function useRefreshWhenDayTurns(): void {
-  const { instituteId } = useMembership();
-  const today = useToday();
-  const lastDay = useRef(today);
-  useEffect(() => {
-    if (lastDay.current !== today) void refreshInstitute(instituteId);
-    lastDay.current = today;
-  }, [today, instituteId]);
-}
-
 export function InstituteStack(): ReactElement {
   const can = useCan();
-  useRefreshWhenDayTurns();
-  useDeviceNotifications();
-  useOfflineRosters();
   return (
     <NavigationContainer theme={THEME} linking={LINKING} onStateChange={refreshStale}>
       <Stack.Navigator screenOptions={NO_HEADER}>

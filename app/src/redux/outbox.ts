@@ -2,6 +2,7 @@ import type { Instant } from '@fees/core/calendar';
 import type { Money } from '@fees/core/money';
 import type { Permission } from '@fees/core/permissions';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 
 /** A call that may wait for a connection. Sending it twice must do no more than sending it once. */
 export interface OutboxRequest<Body = unknown> {
@@ -35,7 +36,9 @@ export const outboxState = createSlice({
   name: 'outbox',
   initialState: [] as OutboxEntry[],
   reducers: {
-    outboxRead: (_state, { payload }: PayloadAction<OutboxEntry[]>) => payload,
+    // Each save reads the storage twice, and most pages draw again when this changes.
+    outboxRead: (state, { payload }: PayloadAction<OutboxEntry[]>) =>
+      isEqual(state, payload) ? state : payload,
   },
 });
 

@@ -5,7 +5,7 @@ import { store } from '../redux/store';
 import { ApiError } from './ApiError';
 import { instituteApi } from './http';
 import { outboxStorage } from './outboxStorage';
-import { instituteKey, queryClient } from './queryClient';
+import { refreshInstitute } from './queryClient';
 
 export type Delivery<Answer> = { synced: true; answer: Answer } | { synced: false };
 type Attempt = Delivery<unknown> & { refusal?: ApiError };
@@ -52,12 +52,9 @@ function attempt(entry: OutboxEntry, token: string | null): Promise<Attempt> {
   return running;
 }
 
-const refresh = (instituteId: string): void =>
-  void queryClient.invalidateQueries({ queryKey: instituteKey(instituteId) });
-
 async function sendOne(entry: OutboxEntry, token: string | null): Promise<Attempt> {
   const outcome = await attempt(entry, token);
-  if (outcome.synced) refresh(entry.instituteId);
+  if (outcome.synced) void refreshInstitute(entry.instituteId);
   await publish(entry.userId, token);
   return outcome;
 }
@@ -100,7 +97,7 @@ export async function replayOutbox(userId: string): Promise<number> {
     if (!(await outboxStorage.has(entry))) continue;
     if ((await attempt(entry, token)).synced) synced.push(entry.instituteId);
   }
-  new Set(synced).forEach(refresh);
+  new Set(synced).forEach((instituteId) => void refreshInstitute(instituteId));
   await publish(userId, token);
   return synced.length;
 }

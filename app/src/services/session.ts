@@ -5,8 +5,8 @@ import { connectivity } from '../platform/connectivity';
 import { tokenStore } from '../platform/tokenStore';
 import { sessionChanged } from '../redux/session';
 import { store } from '../redux/store';
+import { wipeCache } from './deviceCache';
 import { rootApi } from './http';
-import { wipeCache } from './queryClient';
 import { serverClock } from './serverClock';
 
 function pointAt(serverUrl: string): void {

@@ -22,8 +22,12 @@ function split(text: string): string[] {
   return parts;
 }
 
-/** AsyncStorage for a value of any length, kept in several rows that are written together. */
+/** AsyncStorage for a value of any length, kept in several rows that are written together. A key has no `#`. */
 export const splitStorage = {
+  async keys(prefix: string): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys.filter((key) => key.startsWith(prefix) && !key.includes('#'));
+  },
   async getItem(key: string): Promise<string | null> {
     const keys = (await storedKeys(key)).map((_, index) => partKey(key, index));
     if (keys.length === 0) return null;

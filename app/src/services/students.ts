@@ -1,11 +1,5 @@
 import type { Page } from '@fees/core/api/common';
-import type {
-  NewStudent,
-  RosterEntry,
-  Student,
-  StudentEdit,
-  StudentFilter,
-} from '@fees/core/api/students';
+import type { NewStudent, Student, StudentEdit, StudentFilter } from '@fees/core/api/students';
 import type { Api } from './http';
 
 export const listStudents = (
@@ -13,7 +7,6 @@ export const listStudents = (
   filter: StudentFilter,
   cursor?: string,
 ): Promise<Page<Student>> => api.get('/students', { ...filter, cursor });
-export const getRoster = (api: Api): Promise<Page<RosterEntry>> => api.get('/roster');
 export const getStudent = (api: Api, id: string): Promise<Student> => api.get(`/students/${id}`);
 export const addStudent = (api: Api, body: NewStudent): Promise<Student> =>
   api.post('/students', body);

@@ -20,7 +20,10 @@ jest.mock('expo-image', () => ({ Image: 'Image' }));
 // FlashList draws nothing until it has been measured, and jest has no layout.
 jest.mock('@shopify/flash-list', () => {
   const { FlatList } = require('react-native');
-  return { FlashList: (props) => <FlatList initialNumToRender={50} {...props} /> };
+  return {
+    FlashList: (props) => <FlatList initialNumToRender={50} {...props} />,
+    useLayoutState: require('react').useState,
+  };
 });
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },

@@ -16,7 +16,6 @@ export function ComingUpList({ frame }: { frame: ListFrame }): ReactElement {
     <ListPage
       {...frame}
       query={query}
-      keyOf={(text) => `${text.sendAt} ${text.toPhone}`}
       renderItem={(text, index, all) => (
         <Column>
           {all[index - 1]?.sendAt === text.sendAt ? null : (

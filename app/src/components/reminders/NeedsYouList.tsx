@@ -115,7 +115,6 @@ export function NeedsYouList({ frame }: { frame: ListFrame }): ReactElement {
       <ListPage
         {...frame}
         query={query}
-        keyOf={(item) => item.studentId}
         renderItem={(item) => <NeedsYouCard item={item} onPromise={() => setPromising(item)} />}
         empty={{
           icon: 'checkmark-done-outline',

@@ -15,7 +15,6 @@ export function ReadyList({ frame }: { frame: ListFrame }): ReactElement {
     <ListPage
       {...frame}
       query={query}
-      keyOf={(text) => text.toPhone}
       renderItem={(text) => <DraftCard text={text} />}
       footer={
         count ? (

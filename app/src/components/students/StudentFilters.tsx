@@ -1,6 +1,6 @@
 import type { StudentFilter } from '@fees/core/api/students';
 import { FEE_STATUSES } from '@fees/core/ledger/status';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBatches } from '../../hooks/useBatches';
 import { useCan } from '../../hooks/useMembership';
@@ -11,7 +11,10 @@ interface Props {
   onChange: (filter: StudentFilter) => void;
 }
 
-export function StudentFilters({ filter, onChange }: Props): ReactElement {
+export const StudentFilters = memo(function StudentFilters({
+  filter,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const can = useCan();
   const batches = useBatches().data ?? [];
@@ -61,4 +64,4 @@ export function StudentFilters({ filter, onChange }: Props): ReactElement {
       />
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { FeeStatus } from '@fees/core/ledger/status';
 import { formatPhone } from '@fees/core/phone';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
 import type { ListedStudent } from '../../hooks/useStudents';
@@ -15,7 +15,7 @@ const STATUS_TONES: Record<FeeStatus, Tone> = {
   paid: 'success',
 };
 
-export function StudentLine({
+export const StudentLine = memo(function StudentLine({
   student,
   trailing,
 }: {
@@ -41,4 +41,4 @@ export function StudentLine({
       onPress={() => go.to('StudentDetail', { studentId: id })}
     />
   );
-}
+});

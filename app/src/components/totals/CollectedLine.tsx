@@ -1,13 +1,17 @@
 import type { ListedPayment } from '@fees/core/api/dueList';
 import { formatShortDay } from '@fees/core/calendar';
 import { sumOf } from '@fees/core/money';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
 import { useGo } from '../../navigation/useGo';
 import { RowCard } from '../ui';
 
-export function CollectedLine({ payment }: { payment: ListedPayment }): ReactElement {
+export const CollectedLine = memo(function CollectedLine({
+  payment,
+}: {
+  payment: ListedPayment;
+}): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const go = useGo();
@@ -25,4 +29,4 @@ export function CollectedLine({ payment }: { payment: ListedPayment }): ReactEle
       onPress={() => go.to('Receipt', { paymentId: payment.id })}
     />
   );
-}
+});

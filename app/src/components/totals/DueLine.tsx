@@ -1,6 +1,6 @@
 import type { ListedDue } from '@fees/core/api/dueList';
 import { daysBetween, formatShortDay } from '@fees/core/calendar';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
@@ -12,10 +12,10 @@ interface Props {
   due: ListedDue;
   /** Turns the row into a checkbox. */
   selected?: boolean;
-  onToggle?: () => void;
+  onToggle?: (dueId: string) => void;
 }
 
-export function DueLine({ due, selected, onToggle }: Props): ReactElement {
+export const DueLine = memo(function DueLine({ due, selected, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
   const money = useMoney();
   const go = useGo();
@@ -28,6 +28,7 @@ export function DueLine({ due, selected, onToggle }: Props): ReactElement {
     return t('dashboard.list.payBy', { day: formatShortDay(due.payBy) });
   }
 
+  const toggle = onToggle && (() => onToggle(dueId));
   const choosing = selected !== undefined;
   return (
     <RowCard
@@ -37,8 +38,8 @@ export function DueLine({ due, selected, onToggle }: Props): ReactElement {
       amount={money(due.figure)}
       badge={dueBadge(due)}
       selected={selected}
-      onPress={choosing ? onToggle : () => go.to('DueDetail', { dueId })}
-      onLongPress={onToggle}
+      onPress={choosing ? toggle : () => go.to('DueDetail', { dueId })}
+      onLongPress={toggle}
     >
       {due.unsettled > 0 && !choosing ? (
         <Row spread wrap>
@@ -56,4 +57,4 @@ export function DueLine({ due, selected, onToggle }: Props): ReactElement {
       ) : null}
     </RowCard>
   );
-}
+});

@@ -1,6 +1,6 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import type { TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, textStyles, tones, type TextVariant, type Tone } from '../../theme';
 
 interface Props extends TextProps {
@@ -18,12 +18,17 @@ const PLAIN_INKS = {
 
 export function AppText({ variant = 'body', tone, align, style, ...rest }: Props): ReactElement {
   const ink = tone ?? (variant === 'hint' || variant === 'overline' ? 'muted' : 'text');
-  const color = ink in tones ? tones[ink as Tone].ink : PLAIN_INKS[ink as keyof typeof PLAIN_INKS];
   return (
     <Text
       maxFontSizeMultiplier={1.6}
       {...rest}
-      style={[textStyles[variant], { color, textAlign: align }, style]}
+      style={[variants[variant], inks[ink], align && { textAlign: align }, style]}
     />
   );
 }
+
+// The web compiles a sheet's styles once, and a plain object's at every render.
+const variants = StyleSheet.create({ ...textStyles });
+const inks = StyleSheet.create(
+  mapValues({ ...PLAIN_INKS, ...mapValues(tones, ({ ink }) => ink) }, (color) => ({ color })),
+);

@@ -1,5 +1,5 @@
 import xor from 'lodash/xor';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RemindBar } from '../../components/reminders/RemindBar';
 import { CollectedLine } from '../../components/totals/CollectedLine';
@@ -7,11 +7,11 @@ import { DueLine } from '../../components/totals/DueLine';
 import { DuesNarrowing } from '../../components/totals/DuesNarrowing';
 import { ListTotal } from '../../components/totals/ListTotal';
 import { ChipBar, ListPage, SearchBox } from '../../components/ui';
-import { useDuesChoices, type DuesView } from '../../hooks/useDuesChoices';
+import { useDuesChoices, type DuesChoices, type DuesView } from '../../hooks/useDuesChoices';
 import { useCan } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { useCanReport, useCollected, useCsvExport, useDueList } from '../../hooks/useTotals';
-import { useGo } from '../../navigation/useGo';
+import { useGo, useParams } from '../../navigation/useGo';
 
 const VIEWS: DuesView[] = [
   'toCollect',
@@ -25,6 +25,41 @@ const VIEWS: DuesView[] = [
   'all',
 ];
 
+const DuesChips = memo(function DuesChips({ choices }: { choices: DuesChoices }): ReactElement {
+  const { t } = useTranslation();
+  const { view, choose } = choices;
+  return (
+    <>
+      <ChipBar
+        label={t('dashboard.list.show')}
+        options={VIEWS.map((value) => ({ value, label: t(`dashboard.filters.${value}`) }))}
+        value={view}
+        onChange={(filter) => choose({ filter })}
+      />
+      <DuesNarrowing choices={choices} />
+    </>
+  );
+});
+
+interface TickedDues {
+  /** Null until the owner starts to choose rows. */
+  chosen: string[] | null;
+  setChosen: (dueIds: string[] | null) => void;
+  toggle: (dueId: string) => void;
+}
+
+/** Another list starts afresh. */
+function useTickedDues(listKey: unknown): TickedDues {
+  const [chosen, setChosen] = useState<string[] | null>(null);
+  const [lastKey, setLastKey] = useState(listKey);
+  if (listKey !== lastKey) {
+    setLastKey(listKey);
+    setChosen(null);
+  }
+  const toggle = useCallback((dueId: string) => setChosen((ids) => xor(ids, [dueId])), []);
+  return { chosen, setChosen, toggle };
+}
+
 export function DuesPage(): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
@@ -34,16 +69,15 @@ export function DuesPage(): ReactElement {
   const choices = useDuesChoices();
   const { view, choose } = choices;
   const showsPayments = view === 'collected';
-  const dues = useDueList(choices.dues, !showsPayments);
-  const payments = useCollected(choices.payments, showsPayments);
+  const { search } = useParams('Dues');
+  const dueFilter = { ...choices.dues, search };
+  const paymentFilter = { ...choices.payments, search };
+  const dues = useDueList(dueFilter, !showsPayments);
+  const payments = useCollected(paymentFilter, showsPayments);
   const whole = (showsPayments ? payments : dues).data?.pages[0];
-  const search = useCallback((text: string) => choose({ search: text || undefined }), [choose]);
+  const onSearch = useCallback((text: string) => choose({ search: text || undefined }), [choose]);
 
-  // Null until the owner starts to choose rows. Another list starts afresh.
-  const listKey = JSON.stringify(choices.dues);
-  const [choice, setChoice] = useState<{ listKey: string; dueIds: string[] } | null>(null);
-  const chosen = choice?.listKey === listKey ? choice.dueIds : null;
-  const setChosen = (dueIds: string[] | null): void => setChoice(dueIds && { listKey, dueIds });
+  const { chosen, setChosen, toggle } = useTickedDues(dues.listKey);
   const canRemind = Boolean(whole?.count) && view !== 'paid' && view !== 'waived';
 
   const exportAction = useCanReport() && {
@@ -54,10 +88,10 @@ export function DuesPage(): ReactElement {
         showsPayments
           ? {
               report: 'payments',
-              suffix: choices.payments.day ?? choices.payments.month ?? today,
-              query: choices.payments,
+              suffix: paymentFilter.day ?? paymentFilter.month ?? today,
+              query: paymentFilter,
             }
-          : { report: 'dues', suffix: today, query: choices.dues },
+          : { report: 'dues', suffix: today, query: dueFilter },
       ),
   };
   const noMatch = choices.isNarrowed && {
@@ -67,17 +101,11 @@ export function DuesPage(): ReactElement {
   const frame = {
     title: t(showsPayments ? 'dashboard.filters.collected' : 'dashboard.list.title'),
     headerContent: (
-      <SearchBox label={t('dashboard.list.search')} value={choices.dues.search} onSearch={search} />
+      <SearchBox label={t('dashboard.list.search')} value={search} onSearch={onSearch} />
     ),
     listHeader: (
       <>
-        <ChipBar
-          label={t('dashboard.list.show')}
-          options={VIEWS.map((value) => ({ value, label: t(`dashboard.filters.${value}`) }))}
-          value={view}
-          onChange={(filter) => choose({ filter })}
-        />
-        <DuesNarrowing choices={choices} />
+        <DuesChips choices={choices} />
         {whole ? (
           <ListTotal
             total={whole.total}
@@ -112,14 +140,14 @@ export function DuesPage(): ReactElement {
       query={dues}
       footer={
         canRemind ? (
-          <RemindBar filter={choices.dues} chosen={chosen} onChoose={setChosen} />
+          <RemindBar filter={dueFilter} chosen={chosen} onChoose={setChosen} />
         ) : undefined
       }
       renderItem={(due) => (
         <DueLine
           due={due}
           selected={chosen?.includes(due.id)}
-          onToggle={canRemind ? () => setChosen(xor(chosen ?? [], [due.id])) : undefined}
+          onToggle={canRemind ? toggle : undefined}
         />
       )}
       empty={{

@@ -1,7 +1,7 @@
 import type { RosterEntry } from '@fees/core/api/students';
 import { sumOf } from '@fees/core/money';
 import { studentMatcher } from '@fees/core/search';
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListPage, RowCard, SearchBox, type BadgeProps } from '../../components/ui';
 import { useCan, useMoney } from '../../hooks/useMembership';
@@ -12,7 +12,7 @@ import { useGo } from '../../navigation/useGo';
 /** The list shows balances, which another phone may have changed. */
 const BALANCES_STALE_MS = 10_000;
 
-function PayerChoice({ student }: { student: RosterEntry }): ReactElement {
+const PayerChoice = memo(function PayerChoice({ student }: { student: RosterEntry }): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const money = useMoney();
@@ -37,7 +37,7 @@ function PayerChoice({ student }: { student: RosterEntry }): ReactElement {
       onPress={() => go.replace('RecordPayment', { studentId: student.id })}
     />
   );
-}
+});
 
 export function PickPayerPage(): ReactElement {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { StudentFilter } from '@fees/core/api/students';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StudentFilters } from '../../components/students/StudentFilters';
 import { StudentLine } from '../../components/students/StudentLine';
@@ -16,14 +16,15 @@ export function StudentsPage(): ReactElement {
   const [search, setSearch] = useState('');
   const [chosen, setFilter] = useState<StudentFilter>({});
   // The batch may have been deleted since it was chosen.
-  const filter = { ...chosen, batchId: useBatch(chosen.batchId)?.id };
+  const batchId = useBatch(chosen.batchId)?.id;
+  const filter = useMemo(() => ({ ...chosen, batchId }), [chosen, batchId]);
   const students = useStudents({ ...filter, search: search || undefined });
   const isFiltered = Object.values(filter).some(Boolean);
 
   const add = {
     icon: 'add',
     label: t('students.add'),
-    onPress: () => go.to('StudentForm', { batchId: filter.batchId }),
+    onPress: () => go.to('StudentForm', { batchId }),
   } as const;
   const bringIn = {
     icon: 'document-text-outline',

@@ -1,9 +1,9 @@
 import type { Page as ListAnswer } from '@fees/core/api/common';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PagedQuery } from '../../../hooks/useInstituteData';
+import type { Listing } from '../../../hooks/usePagedQuery';
 import { space } from '../../../theme';
 import { SyncNotice } from '../../outbox/SyncNotice';
 import { BlankSlate, type BlankSlateProps } from '../BlankSlate';
@@ -12,25 +12,23 @@ import { Column } from '../Layout';
 import { LoadingBlocks } from '../LoadingBlocks';
 import { QueryFallback } from '../QueryView';
 import { FreshnessNotice } from './FreshnessNotice';
+import { ListRow } from './ListRow';
 import { PageFrame, usePullToRefresh, type FrameProps } from './PageFrame';
 
 interface Props<Item> extends Omit<FrameProps, 'hero'> {
-  query: PagedQuery<ListAnswer<Item>>;
+  query: Listing<ListAnswer<Item>>;
   renderItem: (item: Item, index: number, items: Item[]) => ReactElement | null;
-  /** The item's `id` unless given. */
-  keyOf?: (item: Item) => string;
   empty: BlankSlateProps;
   /** Scrolls with the rows, above them: filters, totals, notices. */
   listHeader?: ReactNode;
 }
 
-const idOf = (item: unknown): string => (item as { id: string }).id;
+const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
 
 /** Rows are recycled, so keep their state in the screen. */
 export function ListPage<Item>({
   query,
   renderItem,
-  keyOf = idOf,
   empty,
   listHeader,
   ...frame
@@ -39,9 +37,12 @@ export function ListPage<Item>({
   const refreshControl = usePullToRefresh();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
+
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchNextPageError)
-      void query.fetchNextPage({ cancelRefetch: false });
+      void query.fetchNextPage?.({ cancelRefetch: false });
   }
 
   const nextPage = query.isFetchingNextPage ? (
@@ -51,18 +52,26 @@ export function ListPage<Item>({
       variant="soft"
       label={t('common.showMore')}
       disabled={query.isPaused}
-      onPress={() => query.fetchNextPage()}
+      onPress={() => query.fetchNextPage?.()}
     />
   );
 
   return (
     <PageFrame {...frame}>
       <FlashList
+        ref={list}
         data={items}
-        keyExtractor={keyOf}
         renderItem={({ item, index }) => (
-          <View style={styles.row}>{renderItem(item, index, items)}</View>
+          <View style={styles.row}>
+            <ListRow item={item} index={index}>
+              {renderItem(item, index, items)}
+            </ListRow>
+          </View>
         )}
+        viewabilityConfig={AS_SOON_AS_SEEN}
+        onViewableItemsChanged={({ viewableItems: seen }) => {
+          if (seen.length > 0) query.showRows?.(seen[0]?.index ?? 0, seen.at(-1)?.index ?? 0);
+        }}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         drawDistance={600}
