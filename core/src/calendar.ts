@@ -43,7 +43,7 @@ export function makeDay(year: number, month: number, day: number): Day {
   return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
-function utcDay(ms: number): Day {
+export function utcDay(ms: number): Day {
   const date = new Date(ms);
   return makeDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }

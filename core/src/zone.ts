@@ -1,12 +1,15 @@
 import moment from 'moment-timezone';
-import type { Day, Instant } from './calendar';
+import { MINUTE_MS, utcDay, type Day, type Instant } from './calendar';
 
 /** Aliases count too: many devices report `Asia/Calcutta`. */
 export const isTimeZone = (name: string): boolean => moment.tz.zone(name) !== null;
 export const timeZoneNames = (): string[] => moment.tz.names();
 
-export const dayAt = (instant: Instant, timeZone: string): Day =>
-  moment.tz(Date.parse(instant), timeZone).format('YYYY-MM-DD');
+export function dayAt(instant: Instant, timeZone: string): Day {
+  const ms = Date.parse(instant);
+  const minutesBehind = moment.tz.zone(timeZone)?.utcOffset(ms) ?? 0;
+  return utcDay(ms - minutesBehind * MINUTE_MS);
+}
 
 export const hourAt = (instant: Instant, timeZone: string): number =>
   moment.tz(Date.parse(instant), timeZone).hour();

@@ -1,11 +1,11 @@
 import cors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { SERVER_TIME_HEADER } from '@fees/core/api/common';
 import { answerError } from './http/errors';
 import { addSecurityHeaders, limitRequestRate } from './http/guards';
 import { serveOpenApi } from './http/openApi';
-import { registerRoutes } from './http/register';
+import { answerWriter, registerRoutes } from './http/register';
 import type { Route } from './http/route';
 import { serveWebApp } from './http/webApp';
 import type { Services } from './services';
@@ -26,7 +26,7 @@ export async function buildApp(
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(answerWriter);
   app.setErrorHandler(answerError);
 
   // Many clients name JSON as the type of a request that has no body.

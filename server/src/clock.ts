@@ -4,7 +4,8 @@ export interface Clock {
   now(): Instant;
 }
 
-export const systemClock: Clock = { now: () => new Date().toISOString() };
+// By way of `Date.now`, which is all that a test needs to shift in a real process.
+export const systemClock: Clock = { now: () => new Date(Date.now()).toISOString() };
 
 /** Runs with real time until it is first set, then holds where it was put. */
 export class TestClock implements Clock {

@@ -1,5 +1,5 @@
 import { getRandomBytes } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { newId as idFrom } from '@fees/core/ids';
 
 /** Hermes has no global `crypto`, so uuid is handed its bytes. */
-export const newId = (): string => v4({ random: getRandomBytes(16) });
+export const newId = (): string => idFrom({ random: getRandomBytes(16) });

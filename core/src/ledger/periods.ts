@@ -137,7 +137,7 @@ export const payByWhenEntered = (dueDate: Day, enteredOn: Day): Day =>
   dueDate < enteredOn ? addDays(enteredOn, -1) : dueDate;
 
 export function termsFor(fee: Fee, plan: PlanTerms, month: Month): DueTerms {
-  const charge = isOneTime(plan)
+  const { periodLabel, listAmount, discount, amount } = isOneTime(plan)
     ? instalmentCharge(fee, plan, month)
     : periodCharge(fee, plan, month);
   const dueDate = dayIn(month, plan.dueDay);
@@ -147,5 +147,6 @@ export function termsFor(fee: Fee, plan: PlanTerms, month: Month): DueTerms {
     ? earlier(addDays(joinDay, JOINER_DAYS), addDays(dayIn(addMonths(month, 1), plan.dueDay), -1))
     : payByWhenEntered(dueDate, fee.enteredOn);
   const lateFee = isJoiner || dueDate >= fee.enteredOn ? plan.lateFee : 0;
-  return { ...charge, dueDate, payBy, lateFee, graceDays: plan.graceDays };
+  const { graceDays } = plan;
+  return { periodLabel, listAmount, discount, amount, dueDate, payBy, lateFee, graceDays };
 }

@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import type { Feedback, NewFeedback } from '@fees/core/api/account';
 import type { Page, PageQuery } from '@fees/core/api/common';
+import { newId } from '@fees/core/ids';
 import type { Caller } from '../auth/admit';
 import { spend } from '../auth/throttle';
 import { fetchPage } from '../db/paging';

@@ -1,4 +1,3 @@
-import { v7 as newId } from 'uuid';
 import {
   attendedPercent,
   tallyOf,
@@ -6,6 +5,7 @@ import {
   type StudentAttendance,
 } from '@fees/core/api/attendance';
 import { earlier, formatDay, monthOf, type Day, type Month } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { isAmong } from '../db/dialect';
 import { saveRows } from '../db/rows';
 import type { AttendanceRow } from '../db/schema';

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { id } from '@fees/core/api/common';
 import { allows, type Need, type Permission } from '@fees/core/permissions';
+import { prepared, type Slot } from '../db/prepared';
 import type { InstituteRow } from '../db/schema';
 import { forbidden, notFound, unauthorised } from '../http/errors';
 import type { Actor } from '../institutes/scope';
@@ -22,6 +23,16 @@ export async function admitUser(services: Services, request: FastifyRequest): Pr
   return { services, userId, tokenHash };
 }
 
+const membershipsOf = prepared((db, instituteId: Slot, userId: Slot) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('institutes', 'institutes.id', 'memberships.instituteId')
+    .selectAll('institutes')
+    .select(['memberships.role', 'memberships.permissions', 'memberships.status'])
+    .where('memberships.instituteId', '=', instituteId)
+    .where('memberships.userId', '=', userId),
+);
+
 /** Membership is read on every call, so a change or revocation holds from the next one. */
 export async function admitMember(
   services: Services,
@@ -31,14 +42,7 @@ export async function admitMember(
   const { userId } = await admitUser(services, request);
   const instituteId =
     id.safeParse((request.params as Record<string, string>).instituteId).data ?? '';
-  const found = await services.db
-    .selectFrom('memberships')
-    .innerJoin('institutes', 'institutes.id', 'memberships.instituteId')
-    .selectAll('institutes')
-    .select(['memberships.role', 'memberships.permissions', 'memberships.status'])
-    .where('memberships.instituteId', '=', instituteId)
-    .where('memberships.userId', '=', userId)
-    .executeTakeFirst();
+  const [found] = await membershipsOf(services.db, instituteId, userId);
   if (!found) throw notFound('institute');
   const { role, permissions, status, ...institute } = found;
   if (status !== 'active') throw forbidden('You no longer have access to this institute.');

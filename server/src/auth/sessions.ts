@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, addMs, type Instant } from '@fees/core/calendar';
 import { systemClock } from '../clock';
+import { prepared, type Slot } from '../db/prepared';
 import type { Db } from '../db/schema';
 import type { Services } from '../services';
 
@@ -21,18 +22,21 @@ export async function openSession(db: Db, userId: string): Promise<{ token: stri
   return { token };
 }
 
+const liveSessions = prepared((db, tokenHash: Slot, now: Slot) =>
+  db
+    .selectFrom('sessions')
+    .select(['userId', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
 /** The user of a live session. Using one renews it, at most once a day. */
 export async function resumeSession(
   { db, log }: Services,
   tokenHash: string,
 ): Promise<string | undefined> {
   const now = sessionNow();
-  const session = await db
-    .selectFrom('sessions')
-    .select(['userId', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  const [session] = await liveSessions(db, tokenHash, now);
   if (session && session.expiresAt < addMs(now, SESSION_MS - DAY_MS)) {
     await db
       .updateTable('sessions')

@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'lodash-es';
-import { v7 as newId } from 'uuid';
+import { newId } from '@fees/core/ids';
 import { formatPhone } from '@fees/core/phone';
 import type { Db, UserRow } from '../db/schema';
 import { Refusal, forbidden, unauthorised } from '../http/errors';

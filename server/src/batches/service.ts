@@ -1,6 +1,6 @@
 import { groupBy } from 'lodash-es';
-import { v7 as newId } from 'uuid';
 import type { Batch, BatchEdit, NewBatch } from '@fees/core/api/batches';
+import { newId } from '@fees/core/ids';
 import { insertRows } from '../db/rows';
 import { toFlag } from '../db/schema';
 import { conflict, notFound } from '../http/errors';

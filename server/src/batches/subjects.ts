@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import { newSubject, subject, subjectFields, type Subject } from '@fees/core/api/batches';
 import { pageOf, pageQuery } from '@fees/core/api/common';
+import { newId } from '@fees/core/ids';
 import { slicePage } from '../db/paging';
 import { insertRows } from '../db/rows';
 import { conflict } from '../http/errors';

@@ -1,3 +1,4 @@
+import { compileFunction } from 'node:vm';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -8,25 +9,28 @@ import {
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
+import { once } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
 
-/** Building rows here is twice as fast as the driver's own way, which sets each field from C++. */
-function withQuickRows(statement: Database.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  const toRow = (values: unknown): object => {
-    const row = { ...blank };
-    for (let at = 0; at < names.length; at++) row[names[at] as string] = (values as unknown[])[at];
-    return row;
-  };
+/** SQLite has no arrays, so a list is bound as JSON. */
+const bindable = (parameters: readonly unknown[]): unknown[] =>
+  parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+
+/** An object literal makes rows several times faster than the driver, which sets each field from C++. */
+function rowMaker(statement: Database.Statement): (values: unknown) => object {
+  const fields = statement.columns().map(({ name }, at) => `${JSON.stringify(name)}: row[${at}]`);
+  return compileFunction(`return { ${fields.join()} };`, ['row']) as (values: unknown) => object;
+}
+
+function adapted(statement: Database.Statement): SqliteStatement {
+  const toRow = once(() => rowMaker(statement));
   return {
-    reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
-    iterate: (parameters) => statement.raw(false).iterate(parameters),
-    run: (parameters) => statement.run(parameters),
+    reader: statement.reader,
+    all: (parameters) => statement.raw(true).all(bindable(parameters)).map(toRow()),
+    iterate: (parameters) => statement.raw(false).iterate(bindable(parameters)),
+    run: (parameters) => statement.run(bindable(parameters)),
   };
 }
 
@@ -37,8 +41,7 @@ function reusingStatements(database: Database.Database): SqliteDatabase {
     maxSize: 500_000,
     sizeCalculation: (_statement, text) => text.length,
     // Taking the write lock at once makes a second process wait its turn instead of failing.
-    memoMethod: (text) =>
-      withQuickRows(database.prepare(text === 'begin' ? 'begin immediate' : text)),
+    memoMethod: (text) => adapted(database.prepare(text === 'begin' ? 'begin immediate' : text)),
   });
   return {
     close: () => database.close(),
@@ -63,6 +66,8 @@ export function openSqlite(file: string): Db {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Otherwise each many-row insert writes its undo journal to a file.
+  database.pragma('temp_store = MEMORY');
   database.pragma('cache_size = -32000');
   // A night writes the same index pages again and again, so fewer checkpoints copy far less.
   database.pragma('wal_autocheckpoint = 8000');

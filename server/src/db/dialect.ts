@@ -1,5 +1,6 @@
 // Where SQLite and PostgreSQL differ. No other file asks which one it is talking to.
 import {
+  CompiledQuery,
   SqliteAdapter,
   sql,
   type Expression,
@@ -31,16 +32,19 @@ export function locking<Schema, Table extends keyof Schema, Row>(
   return isSqlite(db) ? query : query.forNoKeyUpdate();
 }
 
+const BEGIN_READING = CompiledQuery.raw('begin deferred');
+const END_READING = CompiledQuery.raw('rollback');
+
 /** Several reads that see one moment, so that a payment cannot fall between two of them. */
 export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
   if (isSqlite(db)) {
     // An operator's command shares the file, so holding the one connection is not enough.
     return db.connection().execute(async (connection) => {
-      await sql`begin deferred`.execute(connection);
+      await connection.executeQuery(BEGIN_READING);
       try {
         return await read(connection);
       } finally {
-        await sql`rollback`.execute(connection);
+        await connection.executeQuery(END_READING);
       }
     });
   }
@@ -52,17 +56,21 @@ export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): P
 }
 
 /** `column in (values)` as one parameter, so that one statement serves a list of every length. */
-export function isAmong(db: Db, column: string, values: readonly string[]): Expression<SqlBool> {
+export function isAmong(
+  db: Db,
+  column: string,
+  values: readonly string[] | Expression<readonly string[]>,
+): Expression<SqlBool> {
   return isSqlite(db)
-    ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+    ? sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${values}))`
     : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 }
 
 /** `(?, ?), (?, ?)`: the parameters of so many rows. */
 export function placeholders(db: Db, rows: number, columns: number): string {
-  const mark = isSqlite(db) ? () => '?' : (index: number) => `$${index + 1}`;
+  if (isSqlite(db)) return `,(?${',?'.repeat(columns - 1)})`.repeat(rows).slice(1);
   const row = (at: number): string =>
-    times(columns, (column) => mark(at * columns + column)).join();
+    times(columns, (column) => `$${at * columns + column + 1}`).join();
   return times(rows, (at) => `(${row(at)})`).join();
 }
 

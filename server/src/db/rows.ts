@@ -1,6 +1,7 @@
 import { CompiledQuery } from 'kysely';
-import { chunk, memoize } from 'lodash-es';
+import { chunk, memoize, zipObject } from 'lodash-es';
 import { isAmong, placeholders } from './dialect';
+import { prepared, type Slot } from './prepared';
 import type { Db, RecordTable, Tables } from './schema';
 
 const ROWS_PER_INSERT = 100;
@@ -9,13 +10,35 @@ const ROWS_PER_INSERT = 100;
 type AnyRow = Record<string, unknown>;
 const untyped = (db: Db): ReturnType<typeof db.withTables<{ table: AnyRow }>> => db.withTables();
 
+const lookup = memoize(
+  (table: string, column: string) =>
+    prepared((db, values: Slot<readonly string[]>) =>
+      untyped(db)
+        .selectFrom(table as 'table')
+        .selectAll()
+        .where(isAmong(db, column, values)),
+    ),
+  (table, column) => `${table}.${column}`,
+);
+
+/** The whole rows that hold one of `values` in a column, whichever institute's they are. */
+export function rowsWith<Name extends keyof Tables>(
+  db: Db,
+  table: Name,
+  column: keyof Tables[Name] & string,
+  values: readonly string[],
+): Promise<Tables[Name][]> {
+  return lookup(table, column)(db, values) as never;
+}
+
 /** Written as text, since Kysely takes longer to build a many-row insert than a database to run it. */
 export async function insertRows<Name extends keyof Tables>(
   db: Db,
   table: Name,
   rows: readonly Tables[Name][],
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
+  if (!rows[0]) return;
+  const columns = Object.keys(rows[0]);
   const head = `insert into "${table}" ("${columns.join('", "')}") values `;
   const statement = memoize((count: number) => head + placeholders(db, count, columns.length));
   for (const some of chunk(rows as unknown as AnyRow[], ROWS_PER_INSERT)) {
@@ -23,6 +46,28 @@ export async function insertRows<Name extends keyof Tables>(
     for (const row of some) for (const column of columns) values.push(row[column]);
     await db.executeQuery(CompiledQuery.raw(statement(some.length), values));
   }
+}
+
+const updateOf = memoize(
+  (table: string, columns: string[]) =>
+    prepared(
+      (db, ids: Slot<string[]>, ...values: Slot<unknown>[]) =>
+        untyped(db)
+          .updateTable(table as 'table')
+          .set(zipObject(columns, values))
+          .where(isAmong(db, 'id', ids)),
+      1 + columns.length,
+    ),
+  (table, columns) => `${table}.${columns.join()}`,
+);
+
+export async function updateRows<Name extends RecordTable | 'institutes'>(
+  db: Db,
+  table: Name,
+  ids: string[],
+  changes: Partial<Tables[Name]>,
+): Promise<void> {
+  await updateOf(table, Object.keys(changes))(db, ids, ...Object.values(changes));
 }
 
 function changedColumns(before: AnyRow, after: AnyRow): AnyRow | undefined {
@@ -60,12 +105,7 @@ export async function saveRows<Name extends RecordTable>(
       .where(isAmong(db, 'id', [...unmatched.keys()]))
       .execute();
   }
-  for (const { changes, ids } of updates.values()) {
-    await untyped(db)
-      .updateTable(table as 'table')
-      .set(changes)
-      .where(isAmong(db, 'id', ids))
-      .execute();
-  }
+  for (const { changes, ids } of updates.values())
+    await updateRows(db, table, ids, changes as never);
   await insertRows(db, table, added);
 }

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { v7 as newId } from 'uuid';
 import {
   MAX_BACK_BILLED_MONTHS,
   type BatchCharged,
@@ -7,6 +6,7 @@ import {
   type NewOpeningBalance,
 } from '@fees/core/api/fees';
 import { formatDay, monthOf, monthsBetween } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { addCharge, addOpeningBalance, removeCharge } from '@fees/core/ledger/entries';
 import type { Due } from '@fees/core/ledger/types';
 import { conflict, invalid } from '../http/errors';

@@ -19,7 +19,8 @@ import { bringInBalance, chargeBatch, chargeStudent, dropCharge } from './charge
 import { lower, undoConcession, waive } from './concessions';
 import { endFee, pauseFee, unpauseFee } from './pauses';
 import { addStudentFee, changeFeeTerms, correctFee, removeFee } from './terms';
-import { describeDue, describeDues, describeFee, describeFees } from './views';
+import { describeDues } from './studentDues';
+import { describeDue, describeFee, describeFees } from './views';
 
 export const feeRoutes: Route[] = [
   readRoute({

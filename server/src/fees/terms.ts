@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import type { FeeEdit, NewFee } from '@fees/core/api/fees';
 import { addMonths, formatDay, formatMonth, monthOf } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { addFee, withdrawDue } from '@fees/core/ledger/entries';
 import { isOneTime } from '@fees/core/ledger/periods';
 import { repriceDues } from '@fees/core/ledger/schedule';

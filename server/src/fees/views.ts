@@ -1,26 +1,21 @@
-import type { Page, PageQuery } from '@fees/core/api/common';
-import type { DueStory, NamedDue } from '@fees/core/api/dues';
+import type { PageQuery } from '@fees/core/api/common';
+import type { DueStory } from '@fees/core/api/dues';
 import type { StudentFee, StudentFees } from '@fees/core/api/fees';
 import { earlier, later, monthOf, type Month } from '@fees/core/calendar';
 import { coverageOf } from '@fees/core/ledger/outlook';
 import { discountOn, isOneTime, monthsPerPeriod, priceIn } from '@fees/core/ledger/periods';
 import type { Due, Fee, PlanBook } from '@fees/core/ledger/types';
-import { sumOf, type Money } from '@fees/core/money';
+import { sumOf } from '@fees/core/money';
 import { slicePage } from '../db/paging';
 import type { DueRow } from '../db/schema';
 import type { Scope } from '../institutes/scope';
-import {
-  loadLedgers,
-  loadSchedules,
-  workingCopy,
-  type StoredLedger,
-  type StudentLedger,
-} from '../ledger/load';
-import { creditView, dueView } from '../ledger/views';
+import { loadLedgers, workingCopy, type StoredLedger, type StudentLedger } from '../ledger/load';
+import { dueView } from '../ledger/views';
 import { loadPlanBook } from '../plans/book';
 import { chargeGroupOf } from './charges';
 import { unloweredAmount } from './concessions';
 import { liveDuesOf, wholePlanOf } from './edit';
+import { feeNamesOf } from './names';
 
 interface Account {
   ledger: StudentLedger;
@@ -29,8 +24,8 @@ interface Account {
   batchNames: Map<string | null, string>;
 }
 
-async function openAccount(scope: Scope, studentId: string, load = loadLedgers): Promise<Account> {
-  const [stored] = (await load(scope.db, [await scope.find('students', studentId)])) as [
+async function openAccount(scope: Scope, studentId: string): Promise<Account> {
+  const [stored] = (await loadLedgers(scope.db, [await scope.find('students', studentId)])) as [
     StoredLedger,
   ];
   const plans = await loadPlanBook(scope);
@@ -86,43 +81,6 @@ export async function describeFees(
   return { ...slicePage(fees, query), ...coverageOf(account.ledger, account.plans, scope.today) };
 }
 
-/** The plan's name, and the batch where it helps to tell the student's fees apart. */
-function feeNameOf({ ledger, plans, batchNames }: Account, due: Due): string | null {
-  const fee = ledger.fees.find(({ id }) => id === due.feeId);
-  if (!fee) return null;
-  const { name } = wholePlanOf(plans, fee);
-  const batchName = ledger.fees.length > 1 && batchNames.get(fee.batchId);
-  return batchName && !name.includes(batchName) ? `${name} (${batchName})` : name;
-}
-
-/** The dues with the fee named in each label, if the student has several fees. */
-export async function withFeeNames(
-  scope: Scope,
-  { student, fees, dues }: StoredLedger,
-): Promise<Due[]> {
-  if (fees.length < 2) return dues;
-  const account = await openAccount(scope, student.id, loadSchedules);
-  return dues.map((due) => {
-    const name = feeNameOf(account, due);
-    return name ? { ...due, periodLabel: `${due.periodLabel} · ${name}` } : due;
-  });
-}
-
-export async function describeDues(
-  scope: Scope,
-  studentId: string,
-  query: PageQuery,
-): Promise<Page<NamedDue> & { total: Money }> {
-  const account = await openAccount(scope, studentId, loadSchedules);
-  const { student } = account.ledger;
-  const dues = account.dues
-    .filter((due) => due.withdrawnOn === null)
-    .sort((a, b) => a.dueDate.localeCompare(b.dueDate) || a.seq - b.seq)
-    .map((due): NamedDue => ({ ...dueView(due, scope.today), feeName: feeNameOf(account, due) }));
-  if (student.credit > 0) dues.push({ ...creditView(student, scope.today), feeName: null });
-  return { ...slicePage(dues, query), total: sumOf(dues, (due) => due.unsettled) };
-}
-
 export async function describeDue(scope: Scope, dueId: string): Promise<DueStory> {
   const due = await scope.find('dues', dueId);
   const account = await openAccount(scope, due.studentId);
@@ -138,7 +96,7 @@ export async function describeDue(scope: Scope, dueId: string): Promise<DueStory
       discountOn(fee, due.listAmount) === due.discount);
   return {
     ...dueView(due, scope.today),
-    feeName: feeNameOf(account, due),
+    feeName: (await feeNamesOf(scope.db, student.id)).get(due.feeId) ?? null,
     studentName: student.name,
     discountReason: hasTodaysDiscount ? fee.discountReason : '',
     proRataOff: due.listAmount - due.discount - unlowered,

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { pickBy } from 'lodash-es';
+import { once, pickBy } from 'lodash-es';
 import { z } from 'zod';
 import { errorAnswer, id } from '@fees/core/api/common';
 import type { Services } from '../services';
@@ -21,6 +21,12 @@ function schemaOf(route: Route): object {
     body: route.body,
     response: pickBy({ [route.status ?? 200]: route.answer, '4xx': errorAnswer }),
   });
+}
+
+/** Checks an answer and drops the fields outside its schema, which is compiled when first needed. */
+export function answerWriter({ schema }: { schema: z.ZodType }): (answer: unknown) => string {
+  const compiled = once(() => z.compile(schema));
+  return (answer) => JSON.stringify(compiled().parse(answer));
 }
 
 export function registerRoutes(

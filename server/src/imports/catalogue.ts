@@ -1,7 +1,7 @@
 import { groupBy, mapValues, uniqBy } from 'lodash-es';
-import { v7 as newId } from 'uuid';
 import type { ImportChoices } from '@fees/core/api/imports';
 import { termsOf, type FeePlan, type NewFeePlan } from '@fees/core/api/plans';
+import { newId } from '@fees/core/ids';
 import type { Money } from '@fees/core/money';
 import type { BatchRow } from '../db/schema';
 import { invalid } from '../http/errors';

@@ -1,7 +1,7 @@
 import { compact, groupBy, uniq } from 'lodash-es';
-import { v7 as newId } from 'uuid';
 import { isBlocked } from '@fees/core/api/imports';
 import type { NewStudent } from '@fees/core/api/students';
+import { newId } from '@fees/core/ids';
 import { addFee } from '@fees/core/ledger/entries';
 import { createBatch } from '../batches/service';
 import { invalid } from '../http/errors';

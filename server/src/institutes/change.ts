@@ -1,5 +1,6 @@
-import { v7 as newId } from 'uuid';
+import { newId } from '@fees/core/ids';
 import { locking } from '../db/dialect';
+import { prepared, type Slot } from '../db/prepared';
 import { insertRows } from '../db/rows';
 import type { ActivityRow } from '../db/schema';
 import { notFound } from '../http/errors';
@@ -35,6 +36,10 @@ export class Change extends Scope {
   }
 }
 
+const lockInstitute = prepared((db, id: Slot) =>
+  locking(db, db.selectFrom('institutes').selectAll().where('id', '=', id)),
+);
+
 /**
  * Runs `work` in one transaction with its log entries. Changes to one institute take turns, which
  * keeps ledgers, receipt numbers, the student limit and the reminder queue right with one lock.
@@ -46,8 +51,7 @@ export function changeInstitute<Result>(
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   return services.db.transaction().execute(async (db) => {
-    const query = db.selectFrom('institutes').selectAll().where('id', '=', instituteId);
-    const institute = await locking(db, query).executeTakeFirst();
+    const [institute] = await lockInstitute(db, instituteId);
     if (!institute) throw notFound('institute');
     const change = new Change(services, db, institute, actor);
     const result = await work(change);

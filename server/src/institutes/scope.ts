@@ -9,7 +9,7 @@ import type { Day, Instant } from '@fees/core/calendar';
 import { formatMoney, type Money } from '@fees/core/money';
 import { allows, type Grant, type Need } from '@fees/core/permissions';
 import { dayAt } from '@fees/core/zone';
-import { isAmong } from '../db/dialect';
+import { rowsWith } from '../db/rows';
 import type { Db, InstituteRow, InstituteTable, RecordTable, Tables } from '../db/schema';
 import { conflict, notFound } from '../http/errors';
 import type { Services } from '../services';
@@ -82,20 +82,12 @@ export class Scope {
       .where('instituteId', '=', this.institute.id) as never;
   }
 
-  private rowsById<Name extends RecordTable>(
-    table: Name,
-    ids: readonly string[],
-  ): Promise<Tables[Name][]> {
-    const query = this.db.selectFrom(table as 'students').selectAll();
-    return query.where(isAmong(this.db, 'id', ids)).execute() as never;
-  }
-
   /** A 404 if any is missing or another institute's. The order is not that of `ids`. */
   async findAll<Name extends RecordTable>(
     table: Name,
     ids: readonly string[],
   ): Promise<Tables[Name][]> {
-    const rows = ids.length === 0 ? [] : await this.rowsById(table, ids);
+    const rows = ids.length === 0 ? [] : await rowsWith(this.db, table, 'id', ids);
     const own = rows.filter((row) => row.instituteId === this.institute.id);
     if (own.length < new Set(ids).size) throw notFound(RECORD_NAMES[table] ?? 'record');
     return own;
@@ -111,7 +103,7 @@ export class Scope {
     table: Name,
     id: string | undefined,
   ): Promise<Tables[Name] | undefined> {
-    const [row] = id === undefined ? [] : await this.rowsById(table, [id]);
+    const [row] = id === undefined ? [] : await rowsWith(this.db, table, 'id', [id]);
     if (row && row.instituteId !== this.institute.id)
       throw conflict('id_taken', 'This id is already in use.');
     return row;

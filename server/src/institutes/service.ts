@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import type { Institute, InstituteEdit, NewInstitute } from '@fees/core/api/institutes';
 import { formatHour } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { PERMISSIONS } from '@fees/core/permissions';
 import { STUDENT_LIMITS } from '@fees/core/tiers';
 import { isTimeZone } from '@fees/core/zone';

@@ -1,7 +1,8 @@
-import { groupBy } from 'lodash-es';
 import type { Day } from '@fees/core/calendar';
 import type { Fee, Ledger, Pause } from '@fees/core/ledger/types';
 import { isAmong } from '../db/dialect';
+import { prepared, type Slot } from '../db/prepared';
+import { rowsWith } from '../db/rows';
 import type {
   AllocationRow,
   Db,
@@ -31,67 +32,54 @@ export interface StudentLedger extends Ledger {
   refunds: RefundRow[];
 }
 
-type LedgerTable = Exclude<keyof StoredLedger, 'student'>;
-
-/** `students` must come from a scope: their rows are then that institute's too. */
-async function rowsOf<Name extends LedgerTable>(
-  db: Db,
-  table: Name,
-  students: readonly StudentRow[],
-  duesAfter?: Day,
-): Promise<Record<string, StoredLedger[Name] | undefined>> {
-  const rows = await db
-    .selectFrom(table as 'dues')
-    .selectAll()
-    .where(
-      isAmong(
-        db,
-        'studentId',
-        students.map(({ id }) => id),
-      ),
-    )
-    .$if(duesAfter !== undefined, (query) => query.where('dueDate', '>', duesAfter ?? ''))
-    .execute();
-  return groupBy(rows, 'studentId') as never;
-}
-
 export function blankLedger(student: StudentRow): StoredLedger {
   return { student, fees: [], dues: [], payments: [], refunds: [], allocations: [] };
 }
 
-/** Fees, and the dues dated after `duesAfter`: enough to schedule, but not to settle. */
+type LedgerRows = Partial<Omit<StoredLedger, 'student'>>;
+
+function sortedInto(students: readonly StudentRow[], tables: LedgerRows): StoredLedger[] {
+  const ledgers = new Map(students.map((student) => [student.id, blankLedger(student)]));
+  for (const [table, rows] of Object.entries(tables)) {
+    for (const row of rows)
+      ledgers.get(row.studentId)?.[table as keyof LedgerRows].push(row as never);
+  }
+  return [...ledgers.values()];
+}
+
+const duesAfter = prepared((db, studentIds: Slot<string[]>, day: Slot) =>
+  db
+    .selectFrom('dues')
+    .selectAll()
+    .where(isAmong(db, 'studentId', studentIds))
+    .where('dueDate', '>', day),
+);
+
+/** Fees, and the dues dated after `day`: enough to schedule, but not to settle. */
 export async function loadSchedules(
   db: Db,
   students: readonly StudentRow[],
-  duesAfter?: Day,
+  day: Day,
 ): Promise<StoredLedger[]> {
-  if (students.length === 0) return [];
-  const fees = await rowsOf(db, 'fees', students);
-  const dues = await rowsOf(db, 'dues', students, duesAfter);
-  return students.map((student) => ({
-    ...blankLedger(student),
-    fees: fees[student.id] ?? [],
-    dues: dues[student.id] ?? [],
-  }));
+  const ids = students.map(({ id }) => id);
+  return sortedInto(students, {
+    fees: await rowsWith(db, 'fees', 'studentId', ids),
+    dues: await duesAfter(db, ids, day),
+  });
 }
 
+/** `students` must come from a scope: their rows are then that institute's too. */
 export async function loadLedgers(
   db: Db,
   students: readonly StudentRow[],
 ): Promise<StoredLedger[]> {
-  if (students.length === 0) return [];
-  const ledgers = await loadSchedules(db, students);
-  const payments = await rowsOf(db, 'payments', students);
-  const refunds = await rowsOf(db, 'refunds', students);
-  const allocations = await rowsOf(db, 'allocations', students);
-  return ledgers.map((ledger) => {
-    const { id } = ledger.student;
-    return {
-      ...ledger,
-      payments: payments[id] ?? [],
-      refunds: refunds[id] ?? [],
-      allocations: allocations[id] ?? [],
-    };
+  const ids = students.map(({ id }) => id);
+  return sortedInto(students, {
+    fees: await rowsWith(db, 'fees', 'studentId', ids),
+    dues: await rowsWith(db, 'dues', 'studentId', ids),
+    payments: await rowsWith(db, 'payments', 'studentId', ids),
+    refunds: await rowsWith(db, 'refunds', 'studentId', ids),
+    allocations: await rowsWith(db, 'allocations', 'studentId', ids),
   });
 }
 

@@ -2,7 +2,8 @@ import { chunk, groupBy } from 'lodash-es';
 import type { Due, PlanBook } from '@fees/core/ledger/types';
 import { planReminders, type Offsets } from '@fees/core/reminders/plan';
 import { isAmong } from '../db/dialect';
-import { saveRows } from '../db/rows';
+import { prepared, type Slot } from '../db/prepared';
+import { rowsWith, saveRows } from '../db/rows';
 import type { DueRow, FeeRow, ReminderRow, StudentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
 import { loadPlanBook } from '../plans/book';
@@ -25,6 +26,14 @@ function offsetsFor(due: Due, { fees }: Debtor, plans: PlanBook): Offsets {
   return plans.get(planId ?? '') ?? NO_OFFSETS;
 }
 
+const optOutsOf = prepared((db, instituteId: Slot) =>
+  db
+    .selectFrom('payers')
+    .select('phone')
+    .where('instituteId', '=', instituteId)
+    .where('optedOut', '=', 1),
+);
+
 /** Brings the queue in line with the dues, in the transaction that changed them. */
 export async function syncReminders(
   change: Change,
@@ -34,13 +43,9 @@ export async function syncReminders(
   const { db, institute, now } = change;
   const dueIds = debtors.flatMap(({ dues }) => dues.map(({ id }) => id));
   if (dueIds.length === 0) return;
-  const before = await db
-    .selectFrom('reminders')
-    .selectAll()
-    .where(isAmong(db, 'dueId', dueIds))
-    .execute();
+  const before = await rowsWith(db, 'reminders', 'dueId', dueIds);
   const byDue = groupBy(before, 'dueId');
-  const optOuts = await change.from('payers').select('phone').where('optedOut', '=', 1).execute();
+  const optOuts = await optOutsOf(db, institute.id);
   const optedOut = new Set(optOuts.map(({ phone }) => phone));
 
   const after = debtors.flatMap((debtor) => {

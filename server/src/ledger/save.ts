@@ -1,6 +1,6 @@
 import { differenceBy } from 'lodash-es';
 import { insertRows, saveRows } from '../db/rows';
-import type { AllocationRow, Db } from '../db/schema';
+import type { AllocationRow, Db, StudentRow } from '../db/schema';
 import type { StoredLedger, StudentLedger } from './load';
 
 export interface LedgerDiff {
@@ -11,15 +11,12 @@ export interface LedgerDiff {
 export function storedForm(ledger: StudentLedger): StoredLedger {
   const { student, lastSeq, nextRaiseOn, credit } = ledger;
   const owner = { instituteId: student.instituteId, studentId: student.id };
+  const status: StudentRow['status'] = ledger.archived ? 'archived' : 'active';
   return {
-    student: {
-      ...student,
-      status: ledger.archived ? 'archived' : 'active',
-      lastSeq,
-      nextRaiseOn,
-      credit,
-    },
-    fees: ledger.fees.map((fee) => ({ ...fee, ...owner, pauses: JSON.stringify(fee.pauses) })),
+    student: Object.assign(student, { status, lastSeq, nextRaiseOn, credit }),
+    fees: ledger.fees.map((fee) =>
+      Object.assign({}, fee, owner, { pauses: JSON.stringify(fee.pauses) }),
+    ),
     dues: ledger.dues.map((due) => Object.assign(due, owner)),
     payments: [...ledger.payments, ...ledger.voidPayments],
     refunds: ledger.refunds,

@@ -1,10 +1,29 @@
 import type { DueView } from '@fees/core/api/dues';
 import type { Day } from '@fees/core/calendar';
-import { dueStatus, isUpcoming } from '@fees/core/ledger/status';
+import { dueStatus, isUpcoming, type StatusFacts } from '@fees/core/ledger/status';
 import type { DueRow, StudentRow } from '../db/schema';
 
-export function dueView<Row extends DueRow>(row: Row, today: Day): Row & DueView {
-  return { ...row, status: dueStatus(row, today), upcoming: isUpcoming(row, today) };
+export const DUE_VIEW_COLUMNS = [
+  'dues.id',
+  'studentId',
+  'kind',
+  'feePlanId',
+  'periodLabel',
+  'dueDate',
+  'payBy',
+  'amount',
+  'lateFeeApplied',
+  'paidAmount',
+  'unsettled',
+  'waivedOn',
+] as const;
+
+/** Adds what depends on the day to a row, in place. */
+export function dueView<Row extends StatusFacts & Pick<DueRow, 'dueDate'>>(
+  row: Row,
+  today: Day,
+): Row & Pick<DueView, 'status' | 'upcoming'> {
+  return Object.assign(row, { status: dueStatus(row, today), upcoming: isUpcoming(row, today) });
 }
 
 export function creditView(student: StudentRow, today: Day): DueView {

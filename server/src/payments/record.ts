@@ -1,6 +1,7 @@
 import type { NewPayment } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
 import { nextSeq } from '@fees/core/ledger/entries';
+import { updateRows } from '../db/rows';
 import type { PaymentRow } from '../db/schema';
 import { forbidden } from '../http/errors';
 import type { Change } from '../institutes/change';
@@ -10,11 +11,7 @@ import { dueIn, refuseFuture } from './checks';
 
 async function takeReceiptNumber({ db, institute }: Change): Promise<string> {
   institute.lastReceipt += 1;
-  await db
-    .updateTable('institutes')
-    .set({ lastReceipt: institute.lastReceipt })
-    .where('id', '=', institute.id)
-    .execute();
+  await updateRows(db, 'institutes', [institute.id], { lastReceipt: institute.lastReceipt });
   return `${institute.receiptSeries}${institute.lastReceipt}`;
 }
 

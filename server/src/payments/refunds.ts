@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import type { NewRefund } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { nextSeq } from '@fees/core/ledger/entries';
 import { advanceOf } from '@fees/core/ledger/settle';
 import type { RefundRow } from '../db/schema';

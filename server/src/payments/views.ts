@@ -7,7 +7,7 @@ import type { PaymentMethod } from '@fees/core/ledger/types';
 import { sumOf } from '@fees/core/money';
 import { slicePage } from '../db/paging';
 import type { PaymentRow } from '../db/schema';
-import { withFeeNames } from '../fees/views';
+import { withFeeNames } from '../fees/names';
 import type { Scope } from '../institutes/scope';
 import { previewLedger } from '../ledger/change';
 import { IS_LIVE } from '../ledger/queries';

@@ -2,6 +2,7 @@ import { termsOf, type FeePlan, type NewFeePlan } from '@fees/core/api/plans';
 import { monthOf, type Day } from '@fees/core/calendar';
 import { priceIn } from '@fees/core/ledger/periods';
 import type { Instalment, Price } from '@fees/core/ledger/types';
+import { rowsWith } from '../db/rows';
 import type { FeePlanRow } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 
@@ -21,7 +22,7 @@ export function planFromRow(row: FeePlanRow, today: Day): FeePlan {
 
 /** All of an institute's fee plans, by id. */
 export async function loadPlanBook(scope: Scope): Promise<Map<string, FeePlan>> {
-  const rows = await scope.from('feePlans').selectAll().execute();
+  const rows = await rowsWith(scope.db, 'feePlans', 'instituteId', [scope.institute.id]);
   return new Map(rows.map((row) => [row.id, planFromRow(row, scope.today)]));
 }
 

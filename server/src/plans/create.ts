@@ -1,5 +1,5 @@
-import { v7 as newId } from 'uuid';
 import type { FeePlan, NewFeePlan } from '@fees/core/api/plans';
+import { newId } from '@fees/core/ids';
 import { insertRows } from '../db/rows';
 import type { FeePlanRow } from '../db/schema';
 import type { Change } from '../institutes/change';

@@ -1,7 +1,7 @@
 import { groupBy } from 'lodash-es';
-import { v7 as newId } from 'uuid';
 import type { Enrolment, PlanImpact } from '@fees/core/api/plans';
 import { addMonths, formatMonth } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { addFee } from '@fees/core/ledger/entries';
 import { isAmong } from '../db/dialect';
 import { conflict, invalid, notFound } from '../http/errors';

@@ -1,6 +1,6 @@
 import { groupBy, maxBy, uniq } from 'lodash-es';
-import { v7 as newId } from 'uuid';
 import { addDays, type Instant } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import { WAITING_STATUSES } from '@fees/core/reminders/types';
 import { nextSendingTime } from '@fees/core/reminders/window';
 import { instantAt } from '@fees/core/zone';

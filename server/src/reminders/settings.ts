@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import { CHANNELS } from '@fees/core/api/institutes';
 import type { ReminderSettings, TestResult, TestSend, WordingEdit } from '@fees/core/api/reminders';
+import { newId } from '@fees/core/ids';
 import { DEFAULT_WORDING, WORDING_KEYS, sampleVariables } from '@fees/core/reminders/wording';
 import { mobileNumber } from '../auth/codes';
 import { spend } from '../auth/throttle';

@@ -1,6 +1,6 @@
 import { chunk } from 'lodash-es';
-import { v7 as newId } from 'uuid';
 import type { NewStudent } from '@fees/core/api/students';
+import { newId } from '@fees/core/ids';
 import { addFee, addOpeningBalance } from '@fees/core/ledger/entries';
 import type { Currency } from '@fees/core/money';
 import { normalisePhone } from '@fees/core/phone';

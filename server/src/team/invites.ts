@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { v7 as newId } from 'uuid';
 import { email } from '@fees/core/api/common';
 import type { NewInvite, SentInvite } from '@fees/core/api/team';
+import { newId } from '@fees/core/ids';
 import { formatPhone, normalisePhone } from '@fees/core/phone';
 import type { Caller } from '../auth/admit';
 import { hashSecret } from '../auth/sessions';

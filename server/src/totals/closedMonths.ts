@@ -1,7 +1,7 @@
 // Sums over months that have ended are remembered until a change reaches back into one.
 import { LRUCache } from 'lru-cache';
-import { v7 as newId } from 'uuid';
 import { addDays, firstDay, monthOf, type Day } from '@fees/core/calendar';
+import { newId } from '@fees/core/ids';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
 import type { LedgerDiff } from '../ledger/save';

@@ -20,9 +20,9 @@ import { COUNT, spanOf, sum, sumWhere, type Span } from './sums';
 const CHART_MONTHS = 6;
 const NEAREST_DUES = 5;
 
-async function chartUpTo(scope: Scope, last: Month): Promise<Dashboard['chart']> {
+async function barsBefore(scope: Scope, last: Month): Promise<Dashboard['chart']> {
   const bars: Dashboard['chart'] = [];
-  for (let back = CHART_MONTHS - 1; back >= 0; back--) {
+  for (let back = CHART_MONTHS - 1; back > 0; back--) {
     const month = addMonths(last, -back);
     const { billed } = await billedIn(scope, spanOf(month));
     bars.push({ month, billed, collected: (await collectedIn(scope, spanOf(month))).total });
@@ -71,6 +71,7 @@ async function hasAny(scope: Scope, table: 'batches' | 'feePlans' | 'students'):
 export async function dashboardOf(scope: Scope, month: Month): Promise<Dashboard> {
   const { today } = scope;
   const collected = await collectedIn(scope, spanOf(month));
+  const progress = await progressOf(scope, month);
   const pending = await tallyDues(scope, { filter: 'pending', month });
   const next7Days = await tallyDues(scope, { filter: 'next7Days' });
   const overdue = await filteredDues(scope, { filter: 'overdue' })
@@ -97,8 +98,11 @@ export async function dashboardOf(scope: Scope, month: Month): Promise<Dashboard
     },
     collectedBefore: (await collectedIn(scope, spanToCompare(scope, month))).total,
     overdueThisMonth: overdue.thisMonth,
-    progress: await progressOf(scope, month),
-    chart: await chartUpTo(scope, month),
+    progress,
+    chart: [
+      ...(await barsBefore(scope, month)),
+      { month, billed: progress.billed, collected: collected.total },
+    ],
     nearest: await nearestDues(scope, NEAREST_DUES),
     takingsToday: await collectedByMethod(scope, [today, today]),
     refundedToday: await refundedIn(scope, [today, today]),

@@ -2,12 +2,12 @@ import { sql, type Expression } from 'kysely';
 import { keyBy, sortBy } from 'lodash-es';
 import type { DueFilter, DueList, DueListQuery, DueSort, ListedDue } from '@fees/core/api/dueList';
 import { daysBetween } from '@fees/core/calendar';
-import { dueStatus, isUpcoming } from '@fees/core/ledger/status';
 import type { Money } from '@fees/core/money';
 import { isAmong } from '../db/dialect';
 import { fetchPage } from '../db/paging';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
+import { DUE_VIEW_COLUMNS, dueView } from '../ledger/views';
 import {
   DUE_DATE,
   figureOf,
@@ -26,16 +26,10 @@ async function describeDues(
 ): Promise<ListedDue[]> {
   const rows = await dues
     .innerJoin('students', 'students.id', 'dues.studentId')
-    .select(['dues.id', 'studentId', 'kind', 'feePlanId', 'periodLabel', 'dueDate', 'payBy'])
-    .select(['amount', 'lateFeeApplied', 'paidAmount', 'unsettled', 'waivedOn'])
+    .select(DUE_VIEW_COLUMNS)
     .select(['students.name as studentName', sql<Money>`${figure}`.as('figure')])
     .execute();
-  return rows.map((row) =>
-    Object.assign(row, {
-      status: dueStatus(row, scope.today),
-      upcoming: isUpcoming(row, scope.today),
-    }),
-  );
+  return rows.map((row) => dueView(row, scope.today));
 }
 
 /** Rows are picked by their keys first, so that only those shown are read in full. */

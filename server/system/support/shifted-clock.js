@@ -8,7 +8,3 @@ setInterval(() => (offset = readOffset()), 20).unref();
 
 const realNow = Date.now;
 Date.now = () => realNow() + offset;
-globalThis.Date = new Proxy(Date, {
-  construct: (RealDate, args, newTarget) =>
-    Reflect.construct(RealDate, args.length > 0 ? args : [Date.now()], newTarget),
-});

@@ -244,8 +244,11 @@ create table dues (
   unsettled bigint not null check (unsettled >= 0)
 );
 create index dues_by_student on dues (studentId, dueDate);
-create index dues_by_date on dues (instituteId, dueDate, amount, kind, studentId, paidAmount, waivedAmount, unsettled);
-create index dues_open on dues (instituteId, payBy, dueDate, unsettled, id) where unsettled > 0;
+-- These two hold all that a total or a list's filter reads, so that neither visits the table.
+create index dues_by_date on dues (instituteId, dueDate, id, studentId, amount, kind, paidAmount,
+  unsettled, lateFeeApplied, waivedAmount, waivedOn, withdrawnOn, batchId, feePlanId);
+create index dues_open on dues (instituteId, payBy, dueDate, id, unsettled, paidAmount, studentId,
+  batchId, feePlanId) where unsettled > 0;
 create index dues_open_by_student on dues (studentId, dueDate, payBy, paidAmount, unsettled, waivedOn) where unsettled > 0;
 create index dues_late on dues (instituteId, lateFeeOn, lateFeeApplied, lateFeeWaived) where lateFeeOn is not null;
 create index dues_late_waived on dues (instituteId, lateFeeWaivedOn) where lateFeeWaivedOn is not null;
