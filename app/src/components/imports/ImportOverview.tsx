@@ -63,7 +63,10 @@ export function ImportOverview(props: ChoiceProps): ReactElement {
           />
         ) : null}
         <NameList title={t('imports.newBatches')} names={newBatches} />
-        <NameList title={t('imports.newPlans')} names={newPlans.map(({ name }) => name)} />
+        <NameList
+          title={t('imports.newPlans')}
+          names={newPlans.map(({ name, amount }) => `${name} (${money(amount)})`)}
+        />
         <NameList
           title={t('imports.unreadColumns')}
           names={unread.map(({ heading, example }) => heading || example)}

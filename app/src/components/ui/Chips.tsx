@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, sizes, space, tones } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -63,6 +63,9 @@ export function Chip({
 
 /** A row of chips that scrolls from edge to edge of the page. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+  // A wide window is likely to have a mouse, which cannot swipe to the hidden chips.
+  if (useWindowDimensions().width > sizes.column)
+    return <View style={styles.group}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -122,5 +125,5 @@ const styles = StyleSheet.create({
   count: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: 9, overflow: 'hidden' },
   scroller: { flexGrow: 0, marginHorizontal: -space.gutter },
   scrolled: { gap: space.sm, paddingHorizontal: space.gutter },
-  group: { flexDirection: 'row', gap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },
 });

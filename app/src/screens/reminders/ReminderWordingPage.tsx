@@ -87,7 +87,7 @@ function WordingForm({
         <>
           <TextField
             multiline
-            numberOfLines={5}
+            numberOfLines={7}
             form={form}
             name="wording"
             label={t('reminders.wording.text')}
