@@ -21,30 +21,31 @@ async function pick(page, opener, content) {
 test('a register is corrected, imported and shows in the totals', async ({ page, owner }) => {
   await signIn(page, owner, '/import');
   await expect(button(page, 'Choose a file')).toBeVisible();
-  await checkScreen(page, 'import-empty');
+  await checkScreen(page, 'import-empty', { allSizes: true });
 
   await pick(page, 'Choose a file', Buffer.from('Name,Fee\nJosé,900', 'latin1'));
   await expect(shown(page, /CSV UTF-8/)).toBeVisible();
-  await checkScreen(page, 'import-unreadable');
+  await checkScreen(page, 'import-unreadable', { allSizes: true });
 
   await pick(page, 'Choose another file', REGISTER.replace('15 Jun', '31 Jun'));
   await expect(shown(page, /no such date/)).toBeVisible();
   await expect(shown(page, /Line 6/)).toBeVisible();
   await expect(button(page, 'Import 2 students')).toBeDisabled();
-  await checkScreen(page, 'import-problem');
+  await checkScreen(page, 'import-problem', { allSizes: true });
 
   await pick(page, 'Choose another file', REGISTER);
   await expect(shown(page, '₹6,600')).toBeVisible();
+  await expect(shown(page, /Class 9 Maths fee \(₹1,500\)/)).toBeVisible();
   await checkScreen(page, 'import-summary', { allSizes: true });
   await tab(page, 'Columns').click();
-  await checkScreen(page, 'import-columns');
+  await checkScreen(page, 'import-columns', { allSizes: true });
   await tab(page, 'Rows').click();
   await expect(shown(page, 'Extra fee')).toBeVisible();
-  await checkScreen(page, 'import-rows');
+  await checkScreen(page, 'import-rows', { allSizes: true });
 
   await button(page, 'Import 2 students').click();
   await expect(shown(page, '2 students imported')).toBeVisible();
-  await checkScreen(page, 'import-done');
+  await checkScreen(page, 'import-done', { allSizes: true });
   await button(page, 'See the totals').click();
   await expect(button(page, /^Pending.*₹4,200/)).toBeVisible();
   await expect(button(page, /^Overdue.*₹2,400/)).toBeVisible();
@@ -55,7 +56,7 @@ test('pasted rows past the limit, with a column and the month chosen', async ({ 
   await signIn(page, owner, '/import');
   await button(page, 'Paste rows').click();
   await field(page, 'Rows').fill(['Who\tMobile\tFees', ...rows].join('\n'));
-  await checkScreen(page, 'import-paste');
+  await checkScreen(page, 'import-paste', { allSizes: true });
   await button(page, 'Check the rows').click();
   await expect(shown(page, /No column of students' names/)).toBeVisible();
 
@@ -64,7 +65,7 @@ test('pasted rows past the limit, with a column and the month chosen', async ({ 
   await radio(page, 'Student name').click();
   await tab(page, 'Summary').click();
   await expect(button(page, 'Import 60 students')).toBeDisabled();
-  await checkScreen(page, 'import-limit');
+  await checkScreen(page, 'import-limit', { allSizes: true });
   await button(page, 'Switch to Standard').click();
 
   await button(page, /^First month to bill/).click();

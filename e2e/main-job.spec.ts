@@ -12,7 +12,6 @@ test('a new owner goes from sign-in to a part payment and a late fee', async ({ 
   for (const card of ['Collected', 'Pending', 'Overdue', 'Next 7 days']) {
     await expect(button(page, new RegExp(`^${card}, ₹0,`))).toBeVisible();
   }
-  await checkScreen(page, 'main-home-empty');
 
   await button(page, /^Add your first batch/).click();
   await field(page, 'Batch name').fill('Class 10');

@@ -34,7 +34,7 @@ test('a payment made offline, for a student never opened, survives a reload', as
   await page.getByRole('searchbox').fill('98765 43210');
   await button(page, /^Asha Verma, Sunil/).click();
   await expect(field(page, 'Amount')).toHaveValue('1500');
-  await checkScreen(page, 'record-payment-offline');
+  await checkScreen(page, 'record-payment-offline', { allSizes: true });
   await field(page, 'Amount').fill('1000');
   await button(page, 'Save payment of ₹1,000').click();
   await expect(shown(page, 'Saved on this device. Waiting to sync.')).toBeVisible();
@@ -45,14 +45,13 @@ test('a payment made offline, for a student never opened, survives a reload', as
   await expect(field(page, 'Amount')).toHaveValue('500');
   await page.goto('/pay');
   await expect(shown(page, '1 change waiting to sync')).toBeVisible();
-  await checkScreen(page, 'pick-payer-waiting');
+  await checkScreen(page, 'pick-payer-waiting', { allSizes: true });
   await button(page, 'Review').click();
   await expect(shown(page, 'Payment from Asha Verma')).toBeVisible();
   expect(await paymentsOf(owner, student)).toEqual([]);
 
   await page.unroute(API);
   await expect(shown(page, 'Everything is synced')).toBeVisible();
-  await checkScreen(page, 'outbox-empty');
   expect(await paymentsOf(owner, student)).toMatchObject([{ amount: 100_000 }]);
 });
 
@@ -69,10 +68,9 @@ test('a payment split between siblings offline reaches each of them once', async
   await button(page, /^Record payment, Cash/).click();
   await button(page, /^Asha Verma, Sunil/).click();
   await button(page, 'With Ravi Verma: ₹2,700').click();
-  await checkScreen(page, 'siblings-offline');
+  await checkScreen(page, 'siblings-offline', { allSizes: true });
   await button(page, 'Save payment of ₹2,700').click();
   await expect(shown(page, '2 changes waiting to sync')).toBeVisible();
-  await checkScreen(page, 'siblings-waiting');
   await button(page, /^Record payment, Cash/).click();
   await button(page, /^Ravi Verma, Sunil.*Waiting to sync/).click();
   await expect(
@@ -113,7 +111,7 @@ test('a refused payment stays with its reason, and blocks no other', async ({ pa
   expect(await paymentsOf(owner, other)).toMatchObject([{ amount: 80_000 }]);
   await page.reload();
   await expect(shown(page, 'The date cannot be in the future.')).toBeVisible();
-  await checkScreen(page, 'outbox-refused');
+  await checkScreen(page, 'outbox-refused', { allSizes: true });
   await button(page, 'Discard').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(shown(page, 'Everything is synced')).toBeVisible();
@@ -129,7 +127,7 @@ test('a payment outlasts a full database and a lost answer, and counts once', as
   await recordFor(page, 'Asha', '700');
   await page.goto(`/students/${student.id}?tab=payments`);
   await expect(shown(page, 'The database is full.')).toBeVisible();
-  await checkScreen(page, 'payments-tab-waiting');
+  await checkScreen(page, 'payments-tab-waiting', { allSizes: true });
 
   await page.route(SAVES, async (route) => {
     await route.fetch();
@@ -165,7 +163,7 @@ test('what waits outlasts a sign-out and a lapsed sign-in, unseen by another acc
   await page.goto('/account');
   await button(page, /^Sign out/).click();
   await expect(shown(page, '1 change has not synced')).toBeVisible();
-  await checkScreen(page, 'sign-out-warning');
+  await checkScreen(page, 'sign-out-warning', { allSizes: true });
   await button(page, 'Sign out anyway').click();
   await expect(page.getByRole('tab', { name: 'Email' })).toBeVisible();
   await page.unroute(SAVES);

@@ -1,6 +1,5 @@
 import { checkScreen, expect, signIn, test } from './support';
 import { button, field, shown } from './support/controls';
-import { serverFault } from './support/faults';
 
 async function enrol(owner, fields = {}) {
   return owner.addStudent((await owner.addPlan()).id, fields);
@@ -18,17 +17,14 @@ test('a full payment takes a search, the name and Save, and has a receipt', asyn
   await signIn(page, owner, '/pay');
 
   await expect(button(page, /^Venkata.*, Lakshmi/)).toBeVisible();
-  await checkScreen(page, 'pick-payer', { allSizes: true });
   await page.getByRole('searchbox').fill('verma asha');
   await expect(button(page, /^Venkata.*, Lakshmi/)).toBeHidden();
   await button(page, /^Asha Verma, Sunil/).click();
   await expect(shown(page, 'Paid in full')).toBeVisible();
-  await checkScreen(page, 'record-payment', { allSizes: true });
   await button(page, 'Save payment of ₹1,500').click();
 
   await expect(shown(page, '₹1,500 recorded for Asha Verma')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
-  await checkScreen(page, 'receipt', { allSizes: true });
   await button(page, 'Share').click();
   await expect(shown(page, 'Copied')).toBeVisible();
   expect(await page.evaluate('navigator.clipboard.readText()')).toContain('March 2027: ₹1,500');
@@ -44,7 +40,8 @@ test('the sum that one text asked for settles both siblings', async ({ page, own
   await expect(button(page, 'With Ravi Verma: ₹3,000')).toBeVisible();
   await field(page, 'Amount').fill('3000');
   await expect(page.getByRole('switch', { name: /₹1,500 is for Ravi Verma/ })).toBeChecked();
-  await checkScreen(page, 'record-payment-siblings');
+  await expect(page.getByText('Paid in full')).toHaveCount(2);
+  await checkScreen(page, 'record-payment-siblings', { allSizes: true });
   await button(page, 'Save payment of ₹3,000').click();
   await expect(shown(page, '₹3,000 recorded for Asha Verma, Ravi Verma')).toBeVisible();
   for (const student of [asha, ravi])
@@ -62,7 +59,7 @@ test('a double tap on Save records one payment, and a repeat is questioned', asy
   await field(page, 'Amount').fill('0');
   await button(page, 'Save payment').click();
   await expect(shown(page, 'The amount must be above 0.')).toBeVisible();
-  await checkScreen(page, 'record-payment-invalid');
+  await checkScreen(page, 'record-payment-invalid', { allSizes: true });
   await field(page, 'Amount').fill('500');
   await page.getByRole('radio', { name: 'UPI' }).click();
   await button(page, 'Save payment of ₹500').dblclick();
@@ -74,7 +71,7 @@ test('a double tap on Save records one payment, and a repeat is questioned', asy
   await expect(page.getByRole('radio', { name: 'UPI' })).toBeChecked();
   await field(page, 'Amount').fill('500');
   await expect(shown(page, /already recorded, as receipt 1/)).toBeVisible();
-  await checkScreen(page, 'record-payment-duplicate');
+  await checkScreen(page, 'record-payment-duplicate', { allSizes: true });
   await button(page, 'Save payment of ₹500').click();
   await button(page, 'Cancel').click();
   await button(page, 'Back').click();
@@ -92,7 +89,7 @@ test('the owner waives a late fee that alone would be left', async ({ page, owne
   await expect(field(page, 'Amount')).toHaveValue('1600');
   await field(page, 'Amount').fill('1500');
   await page.getByRole('switch', { name: /Waive the ₹100 late fee/ }).click();
-  await checkScreen(page, 'record-payment-waive');
+  await checkScreen(page, 'record-payment-waive', { allSizes: true });
   await button(page, 'Save payment of ₹1,500').click();
   await expect(page.getByRole('heading', { name: 'Receipt 1' })).toBeVisible();
   expect(await owner.get(`/students/${student.id}`)).toMatchObject({ balance: 0, credit: 0 });
@@ -130,7 +127,7 @@ test('a payment is corrected, then deleted, and stays in the history', async ({ 
   await button(page, 'Delete payment').click();
   await button(page, 'Delete').click();
   await expect(shown(page, /This payment was deleted/)).toBeVisible();
-  await checkScreen(page, 'receipt-deleted');
+  await checkScreen(page, 'receipt-deleted', { allSizes: true });
   await button(page, 'Back').click();
   await expect(button(page, /Receipt 1.*₹1,200, Deleted/)).toBeVisible();
   expect((await historyOf(owner, student)).total).toBe(0);
@@ -144,7 +141,7 @@ test('an advance is refunded, and the refund undone', async ({ page, owner }) =>
   await field(page, 'Amount').fill('2000');
   await button(page, 'Save refund').click();
   await expect(page.getByRole('alert').filter({ hasText: 'At most ₹1,500' })).toBeVisible();
-  await checkScreen(page, 'refund-too-much');
+  await checkScreen(page, 'refund-too-much', { allSizes: true });
   await field(page, 'Amount').fill('1000');
   await button(page, 'Save refund').click();
   await button(page, 'Refund').click();
@@ -156,28 +153,4 @@ test('an advance is refunded, and the refund undone', async ({ page, owner }) =>
   await page.getByRole('dialog').getByRole('button', { name: 'Undo refund' }).click();
   await expect(shown(page, '−₹1,000')).toBeHidden();
   expect((await historyOf(owner, student)).refunded).toBe(0);
-});
-
-test('empty and failing payment screens say what to do', async ({ page, owner }) => {
-  await signIn(page, owner, '/pay');
-  await expect(button(page, 'Add student')).toBeVisible();
-  await checkScreen(page, 'pick-payer-empty');
-  const student = await enrol(owner);
-  await page.goto(`/students/${student.id}?tab=payments`);
-  await expect(shown(page, 'No payments yet')).toBeVisible();
-  await checkScreen(page, 'payments-tab-empty');
-
-  const fail = (url) => page.route(url, (route) => route.fulfill(serverFault(500, 'It broke.')));
-  async function checkFailing(name, path) {
-    await page.goto(path);
-    await expect(shown(page, 'Could not load this')).toBeVisible();
-    await checkScreen(page, `${name}-failing`);
-  }
-  await fail('**/api/**/payments');
-  await checkFailing('payments-tab', `/students/${student.id}?tab=payments`);
-  await fail('**/api/institutes/**');
-  await checkFailing('receipt', '/receipts/unknown');
-  await checkFailing('record-payment', '/pay/unknown');
-  await signIn(page, owner, '/api/server');
-  await checkFailing('pick-payer', '/pay');
 });

@@ -25,6 +25,10 @@ test('with no gateway the owner taps through the texts, and one just paid drops 
   await button(page, 'Remind 3 payers').click();
   await expect(page.getByText('1 of 3', { exact: true })).toBeVisible();
   await checkScreen(page, 'ready-to-send', { allSizes: true });
+  await page.goto('/reminders?view=ready');
+  await expect(button(page, 'Send 3 reminders')).toBeVisible();
+  await checkScreen(page, 'ready-list', { allSizes: true });
+  await button(page, 'Send 3 reminders').click();
 
   const opening = context.waitForEvent('page');
   await button(page, 'Open WhatsApp').click();
@@ -42,7 +46,7 @@ test('with no gateway the owner taps through the texts, and one just paid drops 
   await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
   await button(page, 'Later').click();
   await expect(page.getByText('You opened 1 reminder. 1 waits for later.')).toBeVisible();
-  await checkScreen(page, 'ready-done');
+  await checkScreen(page, 'ready-done', { allSizes: true });
   const statuses = (await owner.list('/reminders')).map(({ status }) => status);
   expect(statuses.sort()).toEqual(['cancelled', 'opened', 'ready']);
 });

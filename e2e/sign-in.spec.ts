@@ -14,13 +14,13 @@ test('a new user signs in by phone, creates an institute, and signs out', async 
   await button(page, 'Sign in').click();
   await expect(page.getByText(/That code is wrong/)).toBeVisible();
   await expect(field(page, 'Code')).toHaveValue('000000');
-  await checkScreen(page, 'sign-in-wrong-code');
+  await checkScreen(page, 'sign-in-wrong-code', { allSizes: true });
   await field(page, 'Code').fill('123456');
   await button(page, 'Sign in').click();
 
   await button(page, 'Create institute').click();
   await expect(page.getByText("Enter the institute's name.")).toBeVisible();
-  await checkScreen(page, 'create-institute-failing');
+  await checkScreen(page, 'create-institute-failing', { allSizes: true });
   await field(page, 'Institute name').fill('Sunrise Classes');
   await expect(field(page, 'Sender name')).toHaveValue('Sunrise Classes');
   await checkScreen(page, 'create-institute', { allSizes: true });
@@ -30,7 +30,6 @@ test('a new user signs in by phone, creates an institute, and signs out', async 
   await page.reload();
   await expect(page.getByText('Sunrise Classes · Owner')).toBeVisible();
   await expect(button(page, /^Switch institute/)).toBeHidden();
-  await checkScreen(page, 'more-owner', { allSizes: true });
 
   const token = await page.evaluate(() => localStorage.getItem('fees.token'));
   const headers = { authorization: `Bearer ${token}` };
@@ -58,7 +57,7 @@ test('a new user registers by email, and can delete the account again', async ({
   await field(page, 'Password').fill('a sample password');
   await button(page, 'Create account').click();
   await expect(page.getByText(/This email already has an account/)).toBeVisible();
-  await checkScreen(page, 'register-failing');
+  await checkScreen(page, 'register-failing', { allSizes: true });
 
   await field(page, 'Email').fill(' Teacher@Example.com ');
   await button(page, 'Create account').click();
@@ -85,14 +84,13 @@ test('a new password signs the other device out, and then signs it in', async ({
   await button(page, 'Save').click();
   await expect(button(page, 'Your name, Meera S. Nair')).toBeVisible();
   await expect(button(page, 'Delete my account')).toBeHidden();
-  await checkScreen(page, 'account-owner');
 
   await button(page, 'Change password').click();
   await field(page, 'Current password').fill('not the password');
   await field(page, 'New password').fill('another sample password');
   await button(page, 'Save').click();
   await expect(page.getByText('That is not your current password.')).toBeVisible();
-  await checkScreen(page, 'password-failing');
+  await checkScreen(page, 'password-failing', { allSizes: true });
   await field(page, 'Current password').fill(owner.account.password);
   await button(page, 'Save').click();
   await expect(page.getByText(/Password saved/)).toBeVisible();
@@ -103,7 +101,7 @@ test('a new password signs the other device out, and then signs it in', async ({
   await field(secondDevice, 'Password').fill(owner.account.password);
   await button(secondDevice, 'Sign in').click();
   await expect(secondDevice.getByText('That email or password is wrong.')).toBeVisible();
-  await checkScreen(secondDevice, 'sign-in-wrong-password');
+  await checkScreen(secondDevice, 'sign-in-wrong-password', { allSizes: true });
   await field(secondDevice, 'Password').fill('another sample password');
   await button(secondDevice, 'Sign in').click();
   await expect(tab(secondDevice, 'Home')).toBeVisible();

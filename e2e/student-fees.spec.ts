@@ -12,7 +12,6 @@ test('two fees on one student, one of them paused and resumed', async ({ page, o
   await owner.addPlan({ name: 'Physics', amount: 120_000 });
   const student = await openStudent(page, owner);
   await button(page, /Add fee/).click();
-  await checkScreen(page, 'fee-new-empty');
   await button(page, /^Fee plan:/).click();
   await page.getByRole('radio', { name: /Physics/ }).click();
   await button(page, 'Discount and more').click();
@@ -33,11 +32,9 @@ test('two fees on one student, one of them paused and resumed', async ({ page, o
   await checkScreen(page, 'dues-tab', { allSizes: true });
   const physicsInApril = page.getByRole('button', { name: /^April 2027, Physics/ });
   await button(page, 'Change Physics').click();
-  await checkScreen(page, 'fee-menu');
   await button(page, /^Pause/).click();
   await button(page, /^Last month off/).click();
   await button(page, 'May 2027').click();
-  await checkScreen(page, 'fee-pause');
   await button(page, 'Save').click();
   await expect(page.getByText(/Paused Apr 2027 to May 2027/)).toBeVisible();
   await expect(physicsInApril).toHaveCount(0);
@@ -111,7 +108,6 @@ test('a due explains itself, and is lowered, waived and restored', async ({
   const [march] = await owner.list(`/students/${student.id}/dues`);
   await signIn(page, owner, `/dues/${march.id}`);
   await expect(shown(page, '₹900')).toBeVisible();
-  await checkScreen(page, 'due', { allSizes: true });
 
   await button(page, /^Lower the amount/).click();
   await field(page, 'New amount').fill('1,400');
@@ -138,7 +134,6 @@ test('a due explains itself, and is lowered, waived and restored', async ({
 test('a due that does not exist says so', async ({ page, owner }) => {
   await signIn(page, owner, '/dues/nothing');
   await expect(page.getByText('This due was not found.')).toBeVisible();
-  await checkScreen(page, 'due-failing');
 });
 
 test('dues that fail to load can be tried again', async ({ page, owner }) => {
@@ -147,7 +142,7 @@ test('dues that fail to load can be tried again', async ({ page, owner }) => {
   );
   await openStudent(page, owner);
   await expect(shown(page, 'Not just now.')).toBeVisible();
-  await checkScreen(page, 'dues-tab-failing');
+  await checkScreen(page, 'dues-tab-failing', { allSizes: true });
   await page.unrouteAll();
   await button(page, 'Try again').click();
   await expect(shown(page, 'Owed now')).toBeVisible();

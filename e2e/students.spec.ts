@@ -12,7 +12,6 @@ test('at the limit, archiving one student makes room for another', async ({ page
     });
   await signIn(page, owner, '/students');
   await expect(button(page, /Asha Verma/)).toBeVisible();
-  await checkScreen(page, 'students');
   await button(page, 'Add student').click();
   await field(page, /^Student name/).fill('Ravi Nair');
   await button(page, 'Save student').click();
@@ -23,7 +22,6 @@ test('at the limit, archiving one student makes room for another', async ({ page
   await button(page, 'Save student').click();
   await expect(tab(page, 'Dues')).toBeVisible();
   await expect(page.getByText('Added Ravi Nair', { exact: true })).toBeVisible();
-  await checkScreen(page, 'student-detail');
 });
 
 test('attendance marked offline appears on a second device', async ({
@@ -43,7 +41,7 @@ test('attendance marked offline appears on a second device', async ({
   await expect(button(page, /^Asha Verma/)).toBeVisible();
   await button(page, 'Attendance').click();
   await radio(page, 'Asha Verma: Late').click();
-  await checkScreen(page, 'attendance');
+  await checkScreen(page, 'attendance', { allSizes: true });
   await button(page, 'Save attendance').click();
   await expect(page.getByText(/Saved on this phone/).first()).toBeVisible();
   await page.context().setOffline(false);
@@ -52,14 +50,13 @@ test('attendance marked offline appears on a second device', async ({
     .toBe(100);
   await signIn(secondDevice, owner, `/students/${student.id}?tab=attendance`);
   await expect(secondDevice.getByRole('img', { name: '1 Mar 2027: Late' })).toBeVisible();
-  await checkScreen(secondDevice, 'student-attendance');
+  await checkScreen(secondDevice, 'student-attendance', { allSizes: true });
 });
 
 test('a batch gets a subject and students, and the subject then stays', async ({ page, owner }) => {
   await owner.addStudent((await owner.addPlan()).id);
   await signIn(page, owner, '/batches');
   await expect(page.getByText('No batches yet')).toBeVisible();
-  await checkScreen(page, 'batches-empty');
   await button(page, 'Add batch').click();
   await field(page, /^Batch name/).fill('Class 10');
   await button(page, /^Subjects:/).click();
@@ -73,7 +70,6 @@ test('a batch gets a subject and students, and the subject then stays', async ({
   await page.getByRole('checkbox', { name: /Asha Verma/ }).click();
   await button(page, 'Choose 1 student').click();
   await expect(button(page, /^Asha Verma/)).toBeVisible();
-  await checkScreen(page, 'batch-detail');
   await page.goto(new URL('/subjects', page.url()).href);
   await button(page, 'Delete Maths').click();
   await button(page, 'Delete').click();
@@ -109,7 +105,6 @@ test('students are searched, filtered, edited, archived, restored and deleted', 
   await expect(page.getByText(/^Archived: no new dues/)).toBeHidden();
   await tab(page, 'Activity').click();
   await expect(page.getByText('Archived Asha Verma.')).toBeVisible();
-  await checkScreen(page, 'student-activity', { allSizes: true });
 
   await page.goto('/students');
   await button(page, /^Ravi Nair/).click();

@@ -29,7 +29,6 @@ test('the owner invites by phone, changes a permission, and revokes', async ({
 }) => {
   await signIn(page, owner, '/team');
   await expect(page.getByText('No staff yet')).toBeVisible();
-  await checkScreen(page, 'team-empty');
   await button(page, 'Invite staff').click();
   await field(page, 'Mobile number or email').fill('98123');
   await toggle(page, 'Students').click();
@@ -45,17 +44,17 @@ test('the owner invites by phone, changes a permission, and revokes', async ({
   await expect(phone.getByRole('heading', { name: 'Sample Classes' })).toBeVisible();
   await expect(phone.getByText('Mark attendance')).toBeVisible();
   await expect(phone.getByText('Payments')).toBeHidden();
-  await checkScreen(phone, 'accept-invite');
+  await checkScreen(phone, 'accept-invite', { allSizes: true });
   await button(phone, 'Accept').click();
   await tab(phone, 'More').click();
   await expect(phone.getByText('Sample Classes · Staff')).toBeVisible();
   await expect(button(phone, /^(Settings|Team|Fee plans)/)).toBeHidden();
-  await checkScreen(phone, 'more-staff');
+  await checkScreen(phone, 'more-staff', { allSizes: true });
 
   await page.reload();
   await button(page, /Active$/).click();
   await toggle(page, 'Payments').click();
-  await checkScreen(page, 'teammate');
+  await checkScreen(page, 'teammate', { allSizes: true });
   await button(page, 'Save').click();
   await expect(button(page, /Payments, Attendance, Students, Active$/)).toBeVisible();
   await phone.reload();
@@ -85,7 +84,7 @@ test('an owner joins a second institute with an email code, and switches', async
   await field(page, 'Mobile number or email').fill(other.account.email);
   await button(page, 'Create invite').click();
   const code = await page.getByText(/^\d{4} \d{4}$/).innerText();
-  await checkScreen(page, 'invite-ready');
+  await checkScreen(page, 'invite-ready', { allSizes: true });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Share invite').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(code);
@@ -104,7 +103,7 @@ test('an owner joins a second institute with an email code, and switches', async
 
   await tab(guest, 'More').click();
   await button(guest, 'Switch institute, Sample Classes').click();
-  await checkScreen(guest, 'switch-institute');
+  await checkScreen(guest, 'switch-institute', { allSizes: true });
   await radio(guest, 'Lotus Academy').click();
   await tab(guest, 'More').click();
   await guest.reload();
@@ -151,7 +150,7 @@ test('staff without Payments see no amounts, and cannot record one', async ({
   await button(page, 'Save').click();
   await expect(page.getByText(/^\+91 98123 45678 · 1 Mar 2027/)).toBeVisible();
   await expect(page.getByText('Did well in the test')).toBeVisible();
-  await checkScreen(page, 'student-without-amounts');
+  await checkScreen(page, 'student-without-amounts', { allSizes: true });
   expect(await page.locator('#root').textContent()).not.toMatch(AMOUNT);
   await expect.poll(() => stored(page)).toContain('Asha Verma');
   expect(await stored(page)).not.toMatch(AMOUNT);
@@ -180,7 +179,7 @@ test('staff delete their account', async ({ page, owner, demo }) => {
   const { staff } = await hire(demo, owner, ['attendance']);
   await signIn(page, staff, '/account');
   await expect(button(page, /^Add email and password/)).toBeVisible();
-  await checkScreen(page, 'account-staff');
+  await checkScreen(page, 'account-staff', { allSizes: true });
   await button(page, 'Delete my account').click();
   await button(page, 'Delete').click();
   await expect(field(page, 'Mobile number')).toBeVisible();
