@@ -10,10 +10,10 @@ import {
 import { monthOf } from '@fees/core/calendar';
 import { conflict, invalid } from '../http/errors';
 import type { Change } from '../institutes/change';
-import { changeLedgers } from '../ledger/change';
 import { replanReminders } from '../ledger/reminders';
 import { findPlan, termColumns } from './book';
 import { hasDues } from './list';
+import { changeUpcoming } from './upcoming';
 
 type Term = keyof ReturnType<typeof termsOf>;
 
@@ -82,7 +82,7 @@ async function editTerms(change: Change, plan: FeePlan, edit: PlanEdit): Promise
 
   const studentIds = await studentsOn(change, plan.id);
   if (changed.every((term) => OFFSETS.includes(term))) await replanReminders(change, studentIds);
-  else await changeLedgers(change, await change.findAll('students', studentIds));
+  else await changeUpcoming(change, studentIds);
   change.log({
     action: 'feePlan.updated',
     detail: `Changed the ${changed.map((term) => TERM_NAMES[term]).join(', ')} of the fee plan ${plan.name}.`,

@@ -1,4 +1,4 @@
-import { groupBy } from 'lodash-es';
+import { groupBy, memoize } from 'lodash-es';
 import type { Enrolment, PlanImpact } from '@fees/core/api/plans';
 import { addMonths, formatMonth } from '@fees/core/calendar';
 import { newId } from '@fees/core/ids';
@@ -7,10 +7,10 @@ import { isAmong } from '../db/dialect';
 import { conflict, invalid, notFound } from '../http/errors';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
-import { changeLedgers } from '../ledger/change';
 import { findPlan } from './book';
 import { checkFromMonth } from './impact';
 import { impactOf, loadRoll, placementsFor, runsIn, type Move, type Placement } from './placements';
+import { changeUpcoming } from './upcoming';
 
 /** The active students that the request names. */
 async function chosenStudents(scope: Scope, { request, source }: Move): Promise<string[]> {
@@ -99,24 +99,26 @@ export async function enrol(
 ): Promise<PlanImpact> {
   const { move, placements, impact } = await workOutEnrolment(change, planId, request);
   const placementsOf = groupBy(placements, 'studentId');
-  const students = await change.findAll('students', Object.keys(placementsOf));
-  await changeLedgers(change, students, (ledger) => {
-    const { id: studentId, name } = ledger.student;
-    for (const { old, batchId, terms } of placementsOf[studentId] ?? []) {
+  const names = new Map<string, string>();
+  await changeUpcoming(change, Object.keys(placementsOf), (ledger) => {
+    names.set(ledger.student.id, ledger.student.name);
+    for (const { old, batchId, terms } of placementsOf[ledger.student.id] ?? []) {
       const replaced = ledger.fees.find(({ id }) => id === old?.id);
       if (replaced) replaced.endMonth = addMonths(terms.billFrom, -1);
       addFee(ledger, { id: newId(), feePlanId: planId, batchId, ...terms }, change.today).pauses =
         terms.pauses;
-      const what = move.source
-        ? `Moved ${name} from ${move.source.plan.name} to`
-        : `Put ${name} on`;
-      change.log({
-        action: move.source ? 'fee.moved' : 'fee.created',
-        detail: `${what} ${move.target.plan.name}, from ${formatMonth(terms.billFrom)}.`,
-        need: 'payments',
-        studentId,
-      });
     }
   });
+  const monthInWords = memoize(formatMonth);
+  for (const { studentId, terms } of placements) {
+    const name = names.get(studentId);
+    const what = move.source ? `Moved ${name} from ${move.source.plan.name} to` : `Put ${name} on`;
+    change.log({
+      action: move.source ? 'fee.moved' : 'fee.created',
+      detail: `${what} ${move.target.plan.name}, from ${monthInWords(terms.billFrom)}.`,
+      need: 'payments',
+      studentId,
+    });
+  }
   return impact;
 }

@@ -1,15 +1,16 @@
 import { isEqual, memoize, sortBy } from 'lodash-es';
 import type { FeePlan, PlanImpact, PriceChange } from '@fees/core/api/plans';
-import { formatMonth, type Month } from '@fees/core/calendar';
+import { formatMonth, monthOf, type Month } from '@fees/core/calendar';
 import { termsFor } from '@fees/core/ledger/periods';
 import { nextBilledMonth } from '@fees/core/ledger/planMoves';
 import { feeAsBilled, repriceDues } from '@fees/core/ledger/schedule';
 import type { Fee } from '@fees/core/ledger/types';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
-import { changeLedgers } from '../ledger/change';
+import { changeLedgers, type LedgerEdit } from '../ledger/change';
 import { findPlan } from './book';
 import { checkFromMonth, duesFrom, feesOn, NO_IMPACT } from './impact';
+import { changeUpcoming } from './upcoming';
 
 /** Prices set for later months stand. Setting the price that came before cancels a change. */
 function withPrice(plan: FeePlan, price: PriceChange): FeePlan {
@@ -88,12 +89,14 @@ export async function changePrice(
     .set({ prices: JSON.stringify(after.prices) })
     .where('id', '=', planId)
     .execute();
-  await changeLedgers(change, await change.findAll('students', studentIds), (ledger) => {
+  const reprice: LedgerEdit = (ledger) => {
     for (const fee of ledger.fees) {
       if (fee.feePlanId === planId)
         repriceDues(ledger, fee, after, price.fromMonth, change.today, 'price');
     }
-  });
+  };
+  if (price.fromMonth > monthOf(change.today)) await changeUpcoming(change, studentIds, reprice);
+  else await changeLedgers(change, await change.findAll('students', studentIds), reprice);
   change.log({
     action: 'feePlan.repriced',
     detail: `Set the price of ${before.name} to ${change.money(price.amount)} from ${formatMonth(price.fromMonth)}.`,

@@ -18,6 +18,8 @@ const ACTIONS = {
   secondFee: 1,
   pause: 1,
   reprice: 1,
+  editPlan: 1,
+  move: 1,
   archive: 1,
   restore: 1,
 };
@@ -164,6 +166,17 @@ export async function playHistory(server, steps, { outage = false } = {}) {
         attempt('POST', `/fee-plans/${pick(plans, who).id}/prices`, {
           amount: rupees(1200 + n),
           fromMonth: addMonths(month, n % 3),
+        }),
+      editPlan: () =>
+        attempt('PATCH', `/fee-plans/${pick(plans, who).id}`, {
+          dueDay: 1 + (n % 28),
+          graceDays: pick([0, 3, 45], n),
+          breakMonths: who % plans.length === 2 ? [1 + (n % 12)] : [],
+        }),
+      move: () =>
+        attempt('POST', `/fee-plans/${pick(plans, n).id}/students`, {
+          fromPlanId: pick(plans, who).id,
+          fromMonth: addMonths(month, (n >> 2) % 3),
         }),
       archive: () => attempt('POST', `${path}/archive`),
       restore: () => attempt('POST', `${path}/restore`),

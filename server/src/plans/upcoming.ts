@@ -1,0 +1,87 @@
+// A change to a plan reaches thousands of students, and replaying each one's history would hold
+// the institute's lock for many seconds. Most of them need no replay.
+import { chunk, groupBy, partition } from 'lodash-es';
+import { lastDay, monthOf, type Day } from '@fees/core/calendar';
+import { isUpcoming, lateFeeDay } from '@fees/core/ledger/status';
+import { isAmong } from '../db/dialect';
+import type { StudentRow } from '../db/schema';
+import type { Change } from '../institutes/change';
+import {
+  changeLedgers,
+  commitReworks,
+  rework,
+  type LedgerEdit,
+  type Rework,
+} from '../ledger/change';
+import { loadSchedules } from '../ledger/load';
+import { IS_OPEN } from '../ledger/queries';
+import { loadPlanBook } from './book';
+
+const STUDENTS_AT_ONCE = 250;
+
+/**
+ * Money that passed by an open due passes by any other amount too, and never reaches a due raised
+ * later. So the history settles as it did, unless a due that asked for nothing now asks.
+ */
+function leavesHistoryAlone({ before, after }: Rework, today: Day): boolean {
+  const askedNothing = before.dues.filter((due) => due.unsettled === 0).map(({ id }) => id);
+  return (
+    before.dues.every((due) => due.paidAmount === 0) &&
+    after.dues.every(
+      (due) => isUpcoming(due, today) && (due.unsettled === 0 || !askedNothing.includes(due.id)),
+    )
+  );
+}
+
+/** A rework without history knows only of the late fees of upcoming dues. */
+async function countInBegunDues({ db, today }: Change, students: StudentRow[]): Promise<void> {
+  const ids = students.map(({ id }) => id);
+  const begun = await db
+    .selectFrom('dues')
+    .select(['studentId', 'payBy', 'graceDays'])
+    .where(isAmong(db, 'studentId', ids))
+    .where(IS_OPEN)
+    .where('dueDate', '<=', lastDay(monthOf(today)))
+    .where('lateFee', '>', 0)
+    .execute();
+  const duesOf = groupBy(begun, 'studentId');
+  for (const student of students) {
+    const days = [student.nextLateFeeOn, ...(duesOf[student.id] ?? []).map(lateFeeDay)];
+    student.nextLateFeeOn = days.filter((day) => day !== null && day > today).sort()[0] ?? null;
+  }
+}
+
+/**
+ * `changeLedgers` for an edit that touches no due of a month that has begun, though it may lead to
+ * new ones. The edit can run twice for a student, so it must change nothing but the ledger.
+ */
+export async function changeUpcoming(
+  change: Change,
+  studentIds: readonly string[],
+  edit?: LedgerEdit,
+): Promise<void> {
+  const { db, today } = change;
+  const plans = await loadPlanBook(change);
+  const refunds = await change.from('refunds').select('studentId').execute();
+  const refunded = new Set(refunds.map(({ studentId }) => studentId));
+  for (const ids of chunk(studentIds, STUDENTS_AT_ONCE)) {
+    const [plain, others] = partition(
+      await change.findAll('students', ids),
+      ({ id, credit, nextRaiseOn, nextLateFeeOn }) =>
+        credit === 0 &&
+        !refunded.has(id) &&
+        [nextRaiseOn, nextLateFeeOn].every((day) => day === null || day > today),
+    );
+    const schedules = await loadSchedules(db, plain, lastDay(monthOf(today)));
+    const [done, unsure] = partition(
+      schedules.map((stored) => rework(change, plans, stored, edit)),
+      (tried) => leavesHistoryAlone(tried, today),
+    );
+    await countInBegunDues(
+      change,
+      done.map(({ after }) => after.student),
+    );
+    await commitReworks(change, plans, done);
+    await changeLedgers(change, [...others, ...unsure.map(({ before }) => before.student)], edit);
+  }
+}
