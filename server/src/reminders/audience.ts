@@ -13,16 +13,19 @@ import {
   type WordingKey,
 } from '@fees/core/reminders/wording';
 import { isAmong } from '../db/dialect';
-import type { DueRow, PayerRow, StudentRow } from '../db/schema';
+import type { DueRow, InstituteRow, PayerRow, StudentRow } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
+import type { Services } from '../services';
 
 export type PayerChoices = Pick<PayerRow, 'language' | 'channel' | 'optedOut'>;
 export const DEFAULT_PAYER: PayerChoices = { language: 'en', channel: null, optedOut: 0 };
 
 /** Whether texts on this channel leave by themselves, rather than by the owner's tap. */
-export const isAutomatic = (scope: Scope, channel: Channel): boolean =>
-  scope.institute.gatewayApproved === 1 && scope.services.gateway.supports(channel);
+export const isAutomatic = (
+  { services, institute }: { services: Services; institute: Pick<InstituteRow, 'gatewayApproved'> },
+  channel: Channel,
+): boolean => institute.gatewayApproved === 1 && services.gateway.supports(channel);
 
 export async function loadPayers(
   scope: Scope,

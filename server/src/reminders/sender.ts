@@ -1,10 +1,11 @@
 import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
 import { sql, type SqlBool } from 'kysely';
-import { compact, groupBy, zip } from 'lodash-es';
+import { chunk, compact, groupBy, map, zip } from 'lodash-es';
 import { MINUTE_MS, addMs, type Instant } from '@fees/core/calendar';
 import { changeInstitute } from '../institutes/change';
 import type { Job } from '../jobs/runner';
 import type { Services } from '../services';
+import { isAutomatic } from './audience';
 import { claimTexts, type Outgoing } from './claim';
 import { recordResult } from './delivery';
 import { hasStatus } from './queries';
@@ -15,32 +16,44 @@ const ABANDONED = 'The server stopped while sending, so it is not known whether 
 const AFTER_FAILURE_MS = 5 * MINUTE_MS;
 /** How long one reading of the queue is worked from, so that newcomers get their turn. */
 const QUEUE_FRESH_MS = 2000;
+/** Of those written to by hand, which wait for no gateway. */
+const PHONES_AT_ONCE = 50;
 const IS_SENDING = sql<SqlBool>`"texts"."status" = 'sending'`;
 
-/** All that is due for one phone. */
+/** All that is due for one phone, or for all the phones that the owner writes to by hand. */
 interface Turn {
   key: string;
   instituteId: string;
-  dueIds: string[];
+  dueIdsByPhone: string[][];
 }
 
 /** Institutes alternate, so that a large or slow one keeps no other waiting. */
-async function readTurns({ db, clock }: Services): Promise<Turn[]> {
+async function readTurns(services: Services): Promise<Turn[]> {
+  const { db, clock } = services;
   const rows = await db
     .selectFrom('reminders')
     .innerJoin('students', 'students.id', 'reminders.studentId')
     .innerJoin('institutes', 'institutes.id', 'reminders.instituteId')
-    .select(['reminders.instituteId', 'reminders.dueId', 'students.payerPhone'])
+    .leftJoin('payers', (join) =>
+      join
+        .onRef('payers.instituteId', '=', 'students.instituteId')
+        .onRef('payers.phone', '=', 'students.payerPhone'),
+    )
+    .select(['reminders.instituteId', 'reminders.dueId', 'students.payerPhone', 'gatewayApproved'])
+    .select((eb) => eb.fn.coalesce('payers.channel', 'reminderChannel').as('channel'))
     .where(hasStatus('queued'))
     .where('reminders.sendAt', '<=', clock.now())
     // After an outage the night comes first, or a text would leave out a late fee.
     .where('institutes.nextNightAt', '>', clock.now())
     .orderBy('reminders.sendAt')
     .execute();
+  const keyOf = (row: (typeof rows)[number]): string =>
+    `${row.instituteId} ${isAutomatic({ services, institute: row }, row.channel) ? row.payerPhone : 'by hand'}`;
   const turnsByInstitute = Object.entries(groupBy(rows, 'instituteId')).map(([instituteId, own]) =>
-    Object.entries(groupBy(own, (row) => `${instituteId} ${row.payerPhone}`)).map(
-      ([key, ofPhone]): Turn => ({ key, instituteId, dueIds: ofPhone.map(({ dueId }) => dueId) }),
-    ),
+    Object.entries(groupBy(own, keyOf)).map(([key, ofTurn]): Turn => {
+      const ofPhones = Object.values(groupBy(ofTurn, (row) => `to ${row.payerPhone}`));
+      return { key, instituteId, dueIdsByPhone: ofPhones.map((ofPhone) => map(ofPhone, 'dueId')) };
+    }),
   );
   return compact(zip(...turnsByInstitute).flat());
 }
@@ -55,8 +68,13 @@ async function send(services: Services, instituteId: string, text: Outgoing): Pr
   await recordResult(services, { id: textId, instituteId }, result);
 }
 
-async function takeTurn(services: Services, { instituteId, dueIds }: Turn): Promise<void> {
+async function claimAndSend(
+  services: Services,
+  instituteId: string,
+  dueIdsByPhone: string[][],
+): Promise<void> {
   const { db, clock, log } = services;
+  const dueIds = dueIdsByPhone.flat();
   await yieldToRequests();
   try {
     const texts = await changeInstitute(services, instituteId, null, (change) =>
@@ -64,6 +82,11 @@ async function takeTurn(services: Services, { instituteId, dueIds }: Turn): Prom
     );
     await Promise.all(texts.map((text) => send(services, instituteId, text)));
   } catch (error) {
+    if (dueIdsByPhone.length > 1) {
+      // One at a time, so that the phone at fault holds up no other.
+      for (const ofPhone of dueIdsByPhone) await claimAndSend(services, instituteId, [ofPhone]);
+      return;
+    }
     log.error(
       { err: error, instituteId },
       'A reminder could not be handled, and will be tried again.',
@@ -75,6 +98,12 @@ async function takeTurn(services: Services, { instituteId, dueIds }: Turn): Prom
       .where(hasStatus('queued'))
       .where('sendAt', '<=', clock.now())
       .execute();
+  }
+}
+
+async function takeTurn(services: Services, turn: Turn, signal: AbortSignal): Promise<void> {
+  for (const some of chunk(turn.dueIdsByPhone, PHONES_AT_ONCE)) {
+    if (!signal.aborted) await claimAndSend(services, turn.instituteId, some);
   }
 }
 
@@ -95,7 +124,7 @@ async function sendAllDue(services: Services, signal: AbortSignal): Promise<void
       for (const turn of turns) {
         while (underWay.size >= services.gateway.concurrency) await Promise.race(underWay.values());
         if (!mayGoOn() || performance.now() > staleAt) break;
-        const done = takeTurn(services, turn).catch((fault: unknown) => faults.push(fault));
+        const done = takeTurn(services, turn, signal).catch((fault: unknown) => faults.push(fault));
         underWay.set(
           turn.key,
           done.finally(() => underWay.delete(turn.key)),

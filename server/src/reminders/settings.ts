@@ -7,6 +7,7 @@ import { spend } from '../auth/throttle';
 import { Refusal } from '../http/errors';
 import { changeInstitute, type Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
+import { IS_OPEN } from '../ledger/queries';
 import { isAutomatic, loadWordings, render } from './audience';
 import { hasStatus } from './queries';
 
@@ -50,10 +51,12 @@ export async function saveWording(
 
 /** Lets the sender look again at what it put off. It still keeps to the hours and to promises. */
 async function wakeHeldReminders(change: Change): Promise<void> {
-  const { now } = change;
-  await change
-    .update('reminders')
+  const { db, now } = change;
+  // Found through the open dues, since the institute's own index holds every reminder it ever had.
+  await db
+    .updateTable('reminders')
     .set({ sendAt: now })
+    .where('dueId', 'in', change.from('dues').select('id').where(IS_OPEN))
     .where(hasStatus('queued'))
     .where('scheduledFor', '<=', now)
     .execute();
