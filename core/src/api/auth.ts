@@ -38,7 +38,6 @@ export const user = z.object({
   hasPassword: z.boolean(),
   createdAt: z.string(),
 });
-export type User = z.output<typeof user>;
 
 const permissions = z.array(z.enum(PERMISSIONS));
 

@@ -4,7 +4,7 @@ import { newId } from '@fees/core/ids';
 import type { Caller } from '../auth/admit';
 import { spend } from '../auth/throttle';
 import { fetchPage } from '../db/paging';
-import { conflict } from '../http/errors';
+import { idTaken } from '../http/errors';
 
 export function listFeedback(
   { services, userId }: Caller,
@@ -30,6 +30,6 @@ export async function sendFeedback(
     .onConflict((clash) => clash.doNothing())
     .execute();
   const saved = await db.selectFrom('feedback').selectAll().where('id', '=', id).executeTakeFirst();
-  if (saved?.userId !== userId) throw conflict('id_taken', 'This id is already in use.');
+  if (saved?.userId !== userId) throw idTaken();
   return saved;
 }

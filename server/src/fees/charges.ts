@@ -9,7 +9,7 @@ import { formatDay, monthOf, monthsBetween } from '@fees/core/calendar';
 import { newId } from '@fees/core/ids';
 import { addCharge, addOpeningBalance, removeCharge } from '@fees/core/ledger/entries';
 import type { Due } from '@fees/core/ledger/types';
-import { conflict, invalid } from '../http/errors';
+import { conflict, idTaken, invalid } from '../http/errors';
 import type { Change } from '../institutes/change';
 import { changeLedger, changeLedgers, type LedgerEdit } from '../ledger/change';
 import type { StudentLedger } from '../ledger/load';
@@ -47,8 +47,7 @@ async function addOnce(
 ): Promise<string> {
   const student = await change.find('students', studentId);
   const repeat = await change.repeatOf('dues', dueId);
-  if (repeat && repeat.studentId !== studentId)
-    throw conflict('id_taken', 'This id is already in use.');
+  if (repeat && repeat.studentId !== studentId) throw idTaken();
   if (repeat) return dueId;
   checkActive(student);
   await changeLedger(change, studentId, edit);

@@ -20,6 +20,7 @@ export const forbidden = (message: string): Refusal => new Refusal(403, 'forbidd
 export const notFound = (what: string): Refusal =>
   new Refusal(404, 'not_found', `This ${what} was not found.`);
 export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message);
+export const idTaken = (): Refusal => conflict('id_taken', 'This id is already in use.');
 export const invalid = (field: string, message: string): Refusal =>
   new Refusal(422, 'invalid', message, { [field]: message });
 export const tooMany = (message: string): Refusal => new Refusal(429, 'too_many', message);

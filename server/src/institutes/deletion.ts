@@ -5,6 +5,7 @@ import { conflict, invalid } from '../http/errors';
 import type { Job } from '../jobs/runner';
 import type { Services } from '../services';
 import { changeInstitute, type Change } from './change';
+import { updateInstitute } from './update';
 
 const WAIT_MS = DAYS_TO_CANCEL_DELETION * DAY_MS;
 const STUDENTS_AT_ONCE = 50;
@@ -16,21 +17,11 @@ function isDoomed({ institute, now }: Change): boolean {
   return requestedAt !== null && deletionTime(requestedAt) <= now;
 }
 
-async function setRequest(change: Change, deletionRequestedAt: Instant | null): Promise<void> {
-  const { db, institute } = change;
-  await db
-    .updateTable('institutes')
-    .set({ deletionRequestedAt })
-    .where('id', '=', institute.id)
-    .execute();
-  institute.deletionRequestedAt = deletionRequestedAt;
-}
-
 export async function requestDeletion(change: Change, typedName: string): Promise<void> {
   const { name, deletionRequestedAt } = change.institute;
   if (!isInstituteName(typedName, name)) throw invalid('name', `Type ${name} to confirm.`);
   if (deletionRequestedAt !== null) return;
-  await setRequest(change, change.now);
+  await updateInstitute(change, { deletionRequestedAt: change.now });
   const detail = "Asked for all of the institute's data to be deleted.";
   change.log({ action: 'deletion.requested', detail, need: 'owner' });
 }
@@ -41,7 +32,7 @@ export async function cancelDeletion(change: Change): Promise<void> {
     const message = `The ${DAYS_TO_CANCEL_DELETION} days to cancel are over, and the data is being deleted.`;
     throw conflict('too_late', message);
   }
-  await setRequest(change, null);
+  await updateInstitute(change, { deletionRequestedAt: null });
   const detail = "Cancelled the request to delete the institute's data.";
   change.log({ action: 'deletion.cancelled', detail, need: 'owner' });
 }

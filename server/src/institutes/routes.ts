@@ -1,7 +1,8 @@
 import { deletionRequest, institute, instituteEdit, newInstitute } from '@fees/core/api/institutes';
 import { changeRoute, readRoute, userRoute, type Route } from '../http/route';
+import { createInstitute } from './create';
 import { cancelDeletion, requestDeletion } from './deletion';
-import { createInstitute, describeInstitute, editInstitute } from './service';
+import { describeInstitute, editInstitute } from './settings';
 
 export const instituteRoutes: Route[] = [
   userRoute({

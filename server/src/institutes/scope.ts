@@ -11,7 +11,7 @@ import { allows, type Grant, type Need } from '@fees/core/permissions';
 import { dayAt } from '@fees/core/zone';
 import { rowsWith } from '../db/rows';
 import type { Db, InstituteRow, InstituteTable, RecordTable, Tables } from '../db/schema';
-import { conflict, notFound } from '../http/errors';
+import { idTaken, notFound } from '../http/errors';
 import type { Services } from '../services';
 
 export interface Actor extends Grant {
@@ -104,8 +104,7 @@ export class Scope {
     id: string | undefined,
   ): Promise<Tables[Name] | undefined> {
     const [row] = id === undefined ? [] : await rowsWith(this.db, table, 'id', [id]);
-    if (row && row.instituteId !== this.institute.id)
-      throw conflict('id_taken', 'This id is already in use.');
+    if (row && row.instituteId !== this.institute.id) throw idTaken();
     return row;
   }
 }

@@ -65,3 +65,11 @@ test('the operator can reserve the choice of plan', async () => {
     canChooseTier: false,
   });
 });
+
+test('the daily summary follows a new reminder hour from the first day', async () => {
+  const owner = await server.owner();
+  await owner.addStudent();
+  await owner.patch('', { reminderHour: 18 });
+  await server.moveTo('2027-03-01 23:00');
+  expect(await owner.all('/alerts')).toMatchObject([{ at: ist('2027-03-01 18:10') }]);
+});

@@ -4,6 +4,7 @@ import { closeSessionsOf } from '../auth/sessions';
 import { hashPassword } from '../auth/users';
 import { toFlag, type Db, type InstituteRow } from '../db/schema';
 import { changeInstitute } from '../institutes/change';
+import { updateInstitute } from '../institutes/update';
 import type { Services } from '../services';
 
 export async function listInstitutes(db: Db): Promise<string[]> {
@@ -21,14 +22,14 @@ export async function listInstitutes(db: Db): Promise<string[]> {
 }
 
 /** Takes an id only: anyone who signs up can give their institute another's name. */
-async function updateInstitute(
+async function setByOperator(
   services: Services,
   id: string,
   update: Partial<InstituteRow>,
   detail: string,
 ): Promise<string> {
   return changeInstitute(services, id, null, async (change) => {
-    await change.db.updateTable('institutes').set(update).where('id', '=', id).execute();
+    await updateInstitute(change, update);
     change.log({ action: 'institute.updated', detail, need: 'owner' });
     return `${change.institute.name}: ${detail}`;
   }).catch((cause: unknown) => {
@@ -39,12 +40,12 @@ async function updateInstitute(
 export async function setTier(services: Services, id: string, typed: string): Promise<string> {
   const planTier = PLAN_TIERS.find((tier) => tier === typed.toLowerCase());
   if (!planTier) throw new Error(`The tier must be one of ${PLAN_TIERS.join(', ')}.`);
-  return updateInstitute(services, id, { planTier }, `The operator set the plan to ${planTier}.`);
+  return setByOperator(services, id, { planTier }, `The operator set the plan to ${planTier}.`);
 }
 
 export function setApproval(services: Services, id: string, approved: boolean): Promise<string> {
   const detail = `The operator turned automatic sending ${approved ? 'on' : 'off'}.`;
-  return updateInstitute(services, id, { gatewayApproved: toFlag(approved) }, detail);
+  return setByOperator(services, id, { gatewayApproved: toFlag(approved) }, detail);
 }
 
 /** The password is made here, so that it never sits in the shell's history. */

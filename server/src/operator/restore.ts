@@ -8,6 +8,7 @@ import { WAITING_STATUSES } from '@fees/core/reminders/types';
 import { systemClock } from '../clock';
 import type { Config } from '../config';
 import { changeInstitute } from '../institutes/change';
+import { updateInstitute } from '../institutes/update';
 import { runDueJobs } from '../jobs/runner';
 import { nightlyJob } from '../ledger/nightly';
 import { realServices } from '../serve';
@@ -35,11 +36,7 @@ export async function afterRestore(services: Services): Promise<void> {
         .where('status', 'in', WAITING_STATUSES)
         .where('scheduledFor', '<=', change.now)
         .execute();
-      await change.db
-        .updateTable('institutes')
-        .set({ receiptSeries: receiptSeriesAt(change.now), lastReceipt: 0 })
-        .where('id', '=', id)
-        .execute();
+      await updateInstitute(change, { receiptSeries: receiptSeriesAt(change.now), lastReceipt: 0 });
       change.log({
         action: 'institute.restored',
         detail:

@@ -4,10 +4,10 @@ import { newId } from '@fees/core/ids';
 import { WAITING_STATUSES } from '@fees/core/reminders/types';
 import { nextSendingTime } from '@fees/core/reminders/window';
 import { instantAt } from '@fees/core/zone';
-import { isAmong } from '../db/dialect';
-import { insertRows, saveRows } from '../db/rows';
+import { insertRows, rowsWith, saveRows } from '../db/rows';
 import type { InstituteRow, ReminderRow, StudentRow, TextRow } from '../db/schema';
 import type { Change } from '../institutes/change';
+import { updateInstitute } from '../institutes/update';
 import { Audience, isAutomatic, type Draft } from './audience';
 
 export interface Outgoing extends Draft {
@@ -33,17 +33,11 @@ function heldUntil(change: Change, row: ReminderRow, student: StudentRow): Insta
 }
 
 /** Counts one text against the institute's daily limit, if there is room. */
-export async function takeDailyAllowance({
-  db,
-  institute,
-  today,
-  services,
-}: Change): Promise<boolean> {
+async function takeDailyAllowance(change: Change): Promise<boolean> {
+  const { institute, today, services } = change;
   const used = institute.textsOn === today ? institute.textsCount : 0;
   if (used >= services.config.TEXTS_PER_DAY) return false;
-  const counted = { textsOn: today, textsCount: used + 1 };
-  await db.updateTable('institutes').set(counted).where('id', '=', institute.id).execute();
-  Object.assign(institute, counted);
+  await updateInstitute(change, { textsOn: today, textsCount: used + 1 });
   return true;
 }
 
@@ -118,11 +112,7 @@ async function dispatch(
  */
 export async function claimTexts(change: Change, dueIds: readonly string[]): Promise<Outgoing[]> {
   const { db, now } = change;
-  const before = await db
-    .selectFrom('reminders')
-    .selectAll()
-    .where(isAmong(db, 'dueId', dueIds))
-    .execute();
+  const before = await rowsWith(db, 'reminders', 'dueId', dueIds);
   const rows = before.map((row) => ({ ...row }));
   const due = rows.filter((row) => row.status === 'queued' && row.sendAt <= now);
   if (due.length === 0) return [];

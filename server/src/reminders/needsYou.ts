@@ -13,7 +13,7 @@ import { slicePage } from '../db/paging';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
 import { Audience, isAutomatic } from './audience';
-import { standingFailures } from './log';
+import { standingFailures } from './retry';
 import { countReady } from './waiting';
 
 const NOTHING_LEFT_TO_SEND = sql<SqlBool>`not exists (

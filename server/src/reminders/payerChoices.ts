@@ -7,8 +7,7 @@ import { addDays, formatDay, type Day } from '@fees/core/calendar';
 import { isUpcoming } from '@fees/core/ledger/status';
 import { queuedAt } from '@fees/core/reminders/plan';
 import { WAITING_STATUSES } from '@fees/core/reminders/types';
-import { isAmong } from '../db/dialect';
-import { saveRows } from '../db/rows';
+import { rowsWith, saveRows } from '../db/rows';
 import { toFlag, type ReminderRow, type StudentRow } from '../db/schema';
 import { conflict, invalid } from '../http/errors';
 import type { Change } from '../institutes/change';
@@ -44,17 +43,12 @@ async function setPromise(
   }
   await db.updateTable('students').set({ promisedOn }).where('id', '=', studentId).execute();
   const dues = (await Audience.of(change, [studentId])).duesOf(studentId);
-  const before = await db
-    .selectFrom('reminders')
-    .selectAll()
-    .where(
-      isAmong(
-        db,
-        'dueId',
-        dues.map(({ id }) => id),
-      ),
-    )
-    .execute();
+  const before = await rowsWith(
+    db,
+    'reminders',
+    'dueId',
+    dues.map(({ id }) => id),
+  );
   const until = promisedOn === null ? now : hourOn(change, promisedOn);
 
   const after = before.flatMap((row): ReminderRow | never[] => {

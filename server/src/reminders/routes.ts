@@ -2,11 +2,13 @@ import { pageOf, pageQuery } from '@fees/core/api/common';
 import * as api from '@fees/core/api/reminders';
 import { monthOf } from '@fees/core/calendar';
 import { changeRoute, readRoute, type Route } from '../http/route';
-import { listReminders, retryAll, retryReminder } from './log';
+import { draftFor, openReady, putBack, skipReminders } from './byHand';
+import { listReminders } from './log';
 import { listNeedsYou, summariseReminders } from './needsYou';
 import { monthResultOf } from './result';
+import { retryAll, retryReminder } from './retry';
 import { sendRemindersNow } from './sendNow';
-import { draftFor, listComing, listReady, openReady, putBack, skipReminders } from './waiting';
+import { listComing, listReady } from './waiting';
 
 const need = 'payments';
 

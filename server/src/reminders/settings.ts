@@ -7,6 +7,7 @@ import { spend } from '../auth/throttle';
 import { Refusal } from '../http/errors';
 import { changeInstitute, type Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
+import { updateInstitute } from '../institutes/update';
 import { IS_OPEN } from '../ledger/queries';
 import { isAutomatic, loadWordings, render } from './audience';
 import { hasStatus } from './queries';
@@ -65,12 +66,7 @@ async function wakeHeldReminders(change: Change): Promise<void> {
 export async function setPaused(change: Change, paused: boolean): Promise<ReminderSettings> {
   const { institute } = change;
   if (paused !== (institute.remindersPausedAt !== null)) {
-    institute.remindersPausedAt = paused ? change.now : null;
-    await change.db
-      .updateTable('institutes')
-      .set({ remindersPausedAt: institute.remindersPausedAt })
-      .where('id', '=', institute.id)
-      .execute();
+    await updateInstitute(change, { remindersPausedAt: paused ? change.now : null });
     if (!paused) await wakeHeldReminders(change);
     change.log({
       action: 'reminders.updated',
