@@ -10,7 +10,8 @@ import {
   leaveBatch,
   renameSubject,
 } from '../services/batches';
-import { readAllPages, useInstituteMutation, useInstituteQuery } from './useInstituteData';
+import { readAllPages } from '../services/readAllPages';
+import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
 
 type Write<Input, Answer = void> = UseMutationResult<Answer, Error, Input>;
 

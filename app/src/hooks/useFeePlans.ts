@@ -19,7 +19,8 @@ import {
   previewEnrolment,
   previewPrice,
 } from '../services/plans';
-import { readAllPages, useInstituteMutation, useInstituteQuery } from './useInstituteData';
+import { readAllPages } from '../services/readAllPages';
+import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
 
 /** All plans, retired ones last. `hasAmounts` tells whether this member was sent their terms. */
 export const useFeePlans = (): UseQueryResult<(ListedPlan | PlanOutline)[]> =>

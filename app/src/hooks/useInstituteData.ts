@@ -1,4 +1,3 @@
-import type { Page } from '@fees/core/api/common';
 import {
   keepPreviousData,
   useMutation,
@@ -71,22 +70,6 @@ export function useInstituteQuery<Answer>(
 ): UseQueryResult<Answer> {
   const { api, options } = useReadScope(key, readOptions);
   return useQuery<Answer>({ ...options, queryFn: () => read(api) });
-}
-
-/** Follows the cursor to the end, for short lists that fill a picker. */
-export async function readAllPages<Item>(
-  api: Api,
-  path: string,
-  params: object = {},
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null | undefined;
-  while (cursor !== null) {
-    const page: Page<Item> = await api.get(path, { ...params, limit: 200, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return items;
 }
 
 /** One change can move any total, so every query of the institute is stale after it. */

@@ -1,15 +1,12 @@
 import { allows } from '@fees/core/permissions';
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { use, useEffect, useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { confirm } from '../components/ui/overlayState';
-import { OUTBOX_RETRY_MS } from '../config/network';
 import { i18n } from '../i18n';
-import { outboxRead, type OutboxEntry, type OutboxRequest } from '../redux/outbox';
+import { type OutboxEntry, type OutboxRequest } from '../redux/outbox';
 import { store, useClientState } from '../redux/store';
-import { replayOutbox, submitEntry, type Delivery } from '../services/outbox';
+import { submitEntry, type Delivery } from '../services/outbox';
 import { serverClock } from '../services/serverClock';
 import { signOut } from '../services/session';
-import { showFailure, showToast } from '../services/toast';
 import { MeContext, useMe } from './useMe';
 import { useMembership } from './useMembership';
 
@@ -51,30 +48,6 @@ export function useOutboxEntries<Body>(kind: OutboxRequest['kind']): OutboxEntry
       ) as OutboxEntry<Body>[],
     [entries, kind, membership],
   );
-}
-
-/** Replays at the start, on reconnecting, on coming back to the app, and now and then. */
-export function useOutboxSync(userId: string | undefined): void {
-  useEffect(() => {
-    if (!userId) return;
-    const replay = (): void =>
-      void replayOutbox(userId).then((count) => {
-        if (count > 0) showToast(i18n.t('outbox.synced', { count }));
-      }, showFailure);
-    replay();
-    const timer = setInterval(
-      () => store.getState().outbox.length > 0 && replay(),
-      OUTBOX_RETRY_MS,
-    );
-    const stops = [onlineManager, focusManager].map((manager) =>
-      manager.subscribe((isOn) => isOn && replay()),
-    );
-    return () => {
-      clearInterval(timer);
-      stops.forEach((stop) => stop());
-      store.dispatch(outboxRead([]));
-    };
-  }, [userId]);
 }
 
 /** For every Sign out button: it asks first if something has not synced. */

@@ -7,7 +7,7 @@ import { deviceAlerts } from '../platform/deviceAlerts';
 import { listAlerts } from '../services/reminders';
 import { useInstituteQuery } from './useInstituteData';
 import { useCan } from './useMembership';
-import { useRefetchEvery } from './useReminders';
+import { useRefetchEvery } from './useRefetchEvery';
 
 /** Today's alerts that are not yet dismissed, newest first. Staff get none. */
 export function useOwnerAlerts({ watch = false } = {}): OwnerAlert[] | undefined {

@@ -2,7 +2,6 @@ import type { Page } from '@fees/core/api/common';
 import type * as R from '@fees/core/api/reminders';
 import type { ReminderStatus } from '@fees/core/reminders/types';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { Api } from '../services/http';
 import * as service from '../services/reminders';
 import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
@@ -62,14 +61,3 @@ export const useAlertDismissal = (): Call<string> => useCall(service.dismissAler
 export const useChoicesChange = (studentId: string): Call<R.StudentRemindersEdit> =>
   useCall((api, edit: R.StudentRemindersEdit) => service.editChoices(api, studentId, edit));
 
-/** For what the server changes by itself, such as a queued reminder that leaves. */
-export function useRefetchEvery(
-  refetch: (options: { cancelRefetch: boolean }) => unknown,
-  ms: number | false,
-): void {
-  useEffect(() => {
-    if (!ms) return;
-    const timer = setInterval(() => refetch({ cancelRefetch: false }), ms);
-    return () => clearInterval(timer);
-  }, [refetch, ms]);
-}

@@ -15,7 +15,8 @@ import {
   type DueStep,
   type FeeStep,
 } from '../services/fees';
-import { readAllPages, useInstituteMutation, useInstituteQuery } from './useInstituteData';
+import { readAllPages } from '../services/readAllPages';
+import { useInstituteMutation, useInstituteQuery } from './useInstituteData';
 
 type Saving<Input, Answer = void> = UseMutationResult<Answer, Error, Input>;
 

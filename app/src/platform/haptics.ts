@@ -1,6 +1,3 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { selectionAsync } from 'expo-haptics';
 
-export const haptics = {
-  tick: (): void => void selectionAsync(),
-  success: (): void => void notificationAsync(NotificationFeedbackType.Success),
-};
+export const haptics = { tick: (): void => void selectionAsync() };

@@ -14,7 +14,7 @@ export interface Choice<Value> {
   count?: number;
 }
 
-interface ChipProps extends Pick<Choice<unknown>, 'label' | 'icon' | 'count'> {
+interface ChipProps extends Pick<Choice<unknown>, 'label' | 'icon'> {
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
@@ -24,7 +24,6 @@ interface ChipProps extends Pick<Choice<unknown>, 'label' | 'icon' | 'count'> {
 export function Chip({
   label,
   icon,
-  count,
   selected = false,
   role = 'button',
   disabled,
@@ -34,7 +33,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={count === undefined ? label : `${label}, ${count}`}
+      aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
@@ -45,17 +44,6 @@ export function Chip({
         <AppText variant="chip" numberOfLines={1} style={{ color }}>
           {label}
         </AppText>
-        {count === undefined ? null : (
-          <AppText
-            variant="caption"
-            style={[
-              styles.count,
-              { color, backgroundColor: selected ? colors.glass : tones.neutral.soft },
-            ]}
-          >
-            {count}
-          </AppText>
-        )}
       </Row>
     </Touchable>
   );
@@ -122,7 +110,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  count: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: 9, overflow: 'hidden' },
   scroller: { flexGrow: 0, marginHorizontal: -space.gutter },
   scrolled: { gap: space.sm, paddingHorizontal: space.gutter },
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },

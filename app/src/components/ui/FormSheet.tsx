@@ -16,13 +16,10 @@ export const askToDiscard = (): Promise<boolean> =>
     danger: true,
   });
 
-interface Props extends SubmitProps, Pick<SheetProps, 'title' | 'onClose' | 'children'> {
-  visible?: boolean;
-}
+type Props = SubmitProps & Pick<SheetProps, 'title' | 'onClose' | 'children'>;
 
 /** A short form in a sheet. Mount it when it opens, so that each opening starts afresh. */
 export function FormSheet({
-  visible = true,
   title,
   onClose,
   children,
@@ -33,7 +30,7 @@ export function FormSheet({
   }
   return (
     <Sheet
-      visible={visible}
+      visible
       title={title}
       onClose={() => void close()}
       footer={<SubmitButton {...submit} />}

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 const DISC_TONES: Tone[] = ['primary', 'pink', 'info', 'violet', 'success', 'warning'];
 
-export function InitialsDisc({ name, size = 44 }: { name: string; size?: number }): ReactElement {
+export function InitialsDisc({ name }: { name: string }): ReactElement {
   const initials = name
     .trim()
     .split(/\s+/, 2)
@@ -17,9 +17,9 @@ export function InitialsDisc({ name, size = 44 }: { name: string; size?: number 
   return (
     <View
       aria-hidden
-      style={[styles.disc, { width: size, height: size, backgroundColor: tones[tone].soft }]}
+      style={[styles.disc, { backgroundColor: tones[tone].soft }]}
     >
-      <AppText variant={size > 50 ? 'title' : 'strong'} tone={tone} allowFontScaling={false}>
+      <AppText variant="strong" tone={tone} allowFontScaling={false}>
         {initials}
       </AppText>
     </View>
@@ -27,5 +27,5 @@ export function InitialsDisc({ name, size = 44 }: { name: string; size?: number 
 }
 
 const styles = StyleSheet.create({
-  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  disc: { width: 44, height: 44, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -15,7 +15,8 @@ import {
   Row,
   showToast,
 } from '../../components/ui';
-import { useOpenReady, usePutBack, useReadyTexts, useRefetchEvery } from '../../hooks/useReminders';
+import { useRefetchEvery } from '../../hooks/useRefetchEvery';
+import { useOpenReady, usePutBack, useReadyTexts } from '../../hooks/useReminders';
 import { useGo } from '../../navigation/useGo';
 import { ApiError } from '../../services/ApiError';
 import { openMessage } from '../../services/handover';

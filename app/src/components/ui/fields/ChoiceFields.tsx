@@ -4,7 +4,6 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import { Chip, type Choice } from '../Chips';
-import type { IconName } from '../Icon';
 import { SwitchRow } from '../SettingsGroup';
 import { FieldFrame, useField, type FieldProps } from './FieldFrame';
 
@@ -45,16 +44,12 @@ export function ChipField<Values extends FieldValues, Value>({
   );
 }
 
-export function SwitchField<Values extends FieldValues>({
-  icon,
-  ...props
-}: FieldProps<Values> & { icon?: IconName }): ReactElement {
+export function SwitchField<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const { value, onChange, error } = useField<boolean, Values>(props);
   return (
     <SwitchRow
       title={props.label}
       hint={error ?? props.hint}
-      icon={icon}
       tone={error ? 'danger' : 'primary'}
       value={value ?? false}
       onChange={onChange}

@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps } from 'react-native';
 import { useMembership } from '../../../hooks/useMembership';
 import { AppText } from '../AppText';
-import type { IconName } from '../Icon';
 import { InputBox } from '../InputBox';
 import { FieldFrame, useField, type FieldProps } from './FieldFrame';
 
@@ -19,7 +18,6 @@ interface Props<Values extends FieldValues>
   extends
     FieldProps<Values>,
     Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'editable' | 'onSubmitEditing'> {
-  icon?: IconName;
   /** A unit after the number, such as "days". */
   suffix?: string;
   /** What an empty box means. By default the value is left out. */

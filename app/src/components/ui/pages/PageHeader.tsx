@@ -15,8 +15,6 @@ export interface HeaderProps {
   subtitle?: string;
   /** The large header of a home page, which scrolls away with the content. */
   hero?: boolean;
-  /** A line above a hero's title. */
-  greeting?: string;
   /** Tiles at the right. A false entry is left out. */
   actions?: readonly (IconAction | false | null | undefined)[];
   /** Actions behind a "More actions" tile. */
@@ -29,7 +27,6 @@ export function PageHeader({
   title,
   subtitle,
   hero,
-  greeting,
   actions,
   menu,
   headerContent,
@@ -51,11 +48,6 @@ export function PageHeader({
           <IconButton icon="arrow-back" tone="glass" label={t('common.back')} onPress={go.back} />
         ) : null}
         <Column gap={0} grow style={hero ? null : styles.words}>
-          {greeting ? (
-            <AppText tone="onPrimaryMuted" style={styles.greeting}>
-              {greeting}
-            </AppText>
-          ) : null}
           <AppText
             role="heading"
             variant={hero ? 'hero' : 'title'}
@@ -111,5 +103,4 @@ const styles = StyleSheet.create({
   },
   bar: { minHeight: sizes.target },
   words: { paddingLeft: space.xs },
-  greeting: { fontSize: 14 },
 });
