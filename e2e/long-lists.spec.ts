@@ -1,5 +1,5 @@
 import { expect, signIn, test } from './support';
-import { button, shown, tab } from './support/controls';
+import { button, radio, shown, tab } from './support/controls';
 
 const STUDENTS = 260;
 const nameOf = (index: number) => `Student ${String(index).padStart(3, '0')}`;
@@ -79,7 +79,9 @@ test('a payment brings only part of the roster, and the whole is right offline',
   await expect(rowOf(page, 259)).toHaveAccessibleName(/₹1,500/);
 });
 
-test('a search in Dues narrows the rows and their total together', async ({ page }) => {
+test('a search in Dues narrows the rows and their total, until a card opens its own list', async ({
+  page,
+}) => {
   await tab(page, 'Dues').click();
   await expect(shown(page, '₹3,90,000')).toBeVisible();
   await page
@@ -88,6 +90,18 @@ test('a search in Dues narrows the rows and their total together', async ({ page
     .pressSequentially('student 259', { delay: 50 });
   await expect(page.getByRole('heading', { name: /^₹1,500, / })).toBeVisible();
   await expect(rowOf(page, 259)).toBeVisible();
-  await button(page, 'Clear').click();
+  await radio(page, 'All dues').click();
+  await expect(page.getByRole('heading', { name: /^₹1,500, All/ })).toBeVisible();
+
+  await tab(page, 'Home').click();
+  await tab(page, 'Dues').click();
+  await expect(page.getByRole('heading', { name: /^₹1,500, All/ })).toBeVisible();
+  await tab(page, 'Home').click();
+  await button(page, /^Pending, ₹3,90,000/).click();
+  await expect(page.getByRole('heading', { name: /^₹3,90,000, Pending/ })).toBeVisible();
+  await expect(page.getByRole('searchbox').filter({ visible: true })).toBeEmpty();
+
+  await page.getByRole('searchbox').filter({ visible: true }).fill('nobody');
+  await button(page, 'Clear filters').click();
   await expect(shown(page, '₹3,90,000')).toBeVisible();
 });

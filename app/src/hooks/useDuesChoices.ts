@@ -7,7 +7,8 @@ import {
 } from '@fees/core/api/dueList';
 import { monthOf, type Day, type Month } from '@fees/core/calendar';
 import type { PaymentMethod } from '@fees/core/ledger/types';
-import { useMemo } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useGo, useParams } from '../navigation/useGo';
 import type { SortedDueFilter } from '../services/totals';
 import { useToday } from './useToday';
@@ -24,7 +25,8 @@ export type DuesParams = {
   feePlanId?: string;
   method?: PaymentMethod;
   sort?: DueSort;
-  search?: string;
+  /** Set by the list's own chips. A card that opens the list sets none, which ends the search. */
+  keepSearch?: boolean;
 };
 
 export interface DuesChoices {
@@ -44,16 +46,14 @@ const WIDE_OPEN = {
   batchId: undefined,
   feePlanId: undefined,
   method: undefined,
-  search: undefined,
+  keepSearch: undefined,
 };
 
-/** All but the search's text, so that typing leaves the chips alone. */
 export function useDuesChoices(): DuesChoices {
   const { setParams } = useGo();
   const params = useParams('Dues');
   const today = useToday();
   const { datedIn, day, batchId, feePlanId, method, sort = 'date' } = params;
-  const isSearched = Boolean(params.search);
   const filter = DUE_FILTERS.find((name) => name === params.filter) ?? 'toCollect';
   const view = params.filter === 'collected' ? 'collected' : filter;
   const month = monthSchema.safeParse(params.month).data ?? monthOf(today);
@@ -67,9 +67,21 @@ export function useDuesChoices(): DuesChoices {
       asOfToday,
       dues,
       payments: { month, day, method },
-      isNarrowed: isSearched || narrowing.some(Boolean),
-      choose: setParams,
+      isNarrowed: narrowing.some(Boolean),
+      choose: (chosen) => setParams({ ...chosen, keepSearch: true }),
       clear: () => setParams(WIDE_OPEN),
     };
-  }, [view, filter, month, datedIn, day, batchId, feePlanId, method, sort, isSearched, setParams]);
+  }, [view, filter, month, datedIn, day, batchId, feePlanId, method, sort, setParams]);
+}
+
+/** Not in the route, where each letter would draw the navigators again. */
+export function useDuesSearch(): [search: string | undefined, onSearch: (text: string) => void] {
+  const params = useRoute().params as DuesParams | undefined;
+  const [search, setSearch] = useState('');
+  const [lastParams, setLastParams] = useState(params);
+  if (params !== lastParams) {
+    setLastParams(params);
+    if (!params?.keepSearch) setSearch('');
+  }
+  return [search || undefined, setSearch];
 }

@@ -30,4 +30,3 @@ export function useOutboxSync(userId: string | undefined): void {
     };
   }, [userId]);
 }
-

@@ -60,4 +60,3 @@ export const useTestSend = (): Call<R.TestSend, R.TestResult> => useCall(service
 export const useAlertDismissal = (): Call<string> => useCall(service.dismissAlert);
 export const useChoicesChange = (studentId: string): Call<R.StudentRemindersEdit> =>
   useCall((api, edit: R.StudentRemindersEdit) => service.editChoices(api, studentId, edit));
-

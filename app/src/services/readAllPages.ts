@@ -16,4 +16,3 @@ export async function readAllPages<Item>(
   }
   return items;
 }
-

@@ -4,7 +4,12 @@ import type { ReminderStatus } from '@fees/core/reminders/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefetchEvery } from '../../hooks/useRefetchEvery';
-import { useReminderLog, useReminderSummary, useRetry, useRetryAll } from '../../hooks/useReminders';
+import {
+  useReminderLog,
+  useReminderSummary,
+  useRetry,
+  useRetryAll,
+} from '../../hooks/useReminders';
 import { useInstantFormat } from '../../hooks/useToday';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';

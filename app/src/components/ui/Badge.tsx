@@ -10,8 +10,13 @@ export interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
   return (
-<View style={styles.frame}><View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
-<AppText variant="caption" tone={tone}>{label}</AppText></View></View>
+    <View style={styles.frame}>
+      <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
+        <AppText variant="caption" tone={tone}>
+          {label}
+        </AppText>
+      </View>
+    </View>
   );
 }
 

@@ -19,22 +19,12 @@ export const askToDiscard = (): Promise<boolean> =>
 type Props = SubmitProps & Pick<SheetProps, 'title' | 'onClose' | 'children'>;
 
 /** A short form in a sheet. Mount it when it opens, so that each opening starts afresh. */
-export function FormSheet({
-  title,
-  onClose,
-  children,
-  ...submit
-}: Props): ReactElement {
+export function FormSheet({ title, onClose, children, ...submit }: Props): ReactElement {
   async function close(): Promise<void> {
     if (!submit.form.dirty || (await askToDiscard())) onClose();
   }
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={() => void close()}
-      footer={<SubmitButton {...submit} />}
-    >
+    <Sheet visible title={title} onClose={() => void close()} footer={<SubmitButton {...submit} />}>
       <Column gap={space.gutter}>{children}</Column>
     </Sheet>
   );

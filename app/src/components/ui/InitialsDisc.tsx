@@ -15,10 +15,7 @@ export function InitialsDisc({ name }: { name: string }): ReactElement {
   const seed = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   const tone = DISC_TONES[seed % DISC_TONES.length] ?? 'primary';
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, { backgroundColor: tones[tone].soft }]}
-    >
+    <View aria-hidden style={[styles.disc, { backgroundColor: tones[tone].soft }]}>
       <AppText variant="strong" tone={tone} allowFontScaling={false}>
         {initials}
       </AppText>
@@ -27,5 +24,11 @@ export function InitialsDisc({ name }: { name: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disc: { width: 44, height: 44, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: 44,
+    height: 44,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -7,11 +7,16 @@ import { DueLine } from '../../components/totals/DueLine';
 import { DuesNarrowing } from '../../components/totals/DuesNarrowing';
 import { ListTotal } from '../../components/totals/ListTotal';
 import { ChipBar, ListPage, SearchBox } from '../../components/ui';
-import { useDuesChoices, type DuesChoices, type DuesView } from '../../hooks/useDuesChoices';
+import {
+  useDuesChoices,
+  useDuesSearch,
+  type DuesChoices,
+  type DuesView,
+} from '../../hooks/useDuesChoices';
 import { useCan } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { useCanReport, useCollected, useCsvExport, useDueList } from '../../hooks/useTotals';
-import { useGo, useParams } from '../../navigation/useGo';
+import { useGo } from '../../navigation/useGo';
 
 const VIEWS: DuesView[] = [
   'toCollect',
@@ -67,15 +72,14 @@ export function DuesPage(): ReactElement {
   const today = useToday();
   const exportCsv = useCsvExport();
   const choices = useDuesChoices();
-  const { view, choose } = choices;
+  const { view } = choices;
   const showsPayments = view === 'collected';
-  const { search } = useParams('Dues');
+  const [search, onSearch] = useDuesSearch();
   const dueFilter = { ...choices.dues, search };
   const paymentFilter = { ...choices.payments, search };
   const dues = useDueList(dueFilter, !showsPayments);
   const payments = useCollected(paymentFilter, showsPayments);
   const whole = (showsPayments ? payments : dues).data?.pages[0];
-  const onSearch = useCallback((text: string) => choose({ search: text || undefined }), [choose]);
 
   const { chosen, setChosen, toggle } = useTickedDues(dues.listKey);
   const canRemind = Boolean(whole?.count) && view !== 'paid' && view !== 'waived';
@@ -94,7 +98,7 @@ export function DuesPage(): ReactElement {
           : { report: 'dues', suffix: today, query: dueFilter },
       ),
   };
-  const noMatch = choices.isNarrowed && {
+  const noMatch = (choices.isNarrowed || search !== undefined) && {
     message: t('dashboard.list.noMatch'),
     action: { label: t('dashboard.list.clear'), onPress: choices.clear },
   };

@@ -1,6 +1,6 @@
 import type { Page as ListAnswer } from '@fees/core/api/common';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../hooks/usePagedQuery';
@@ -25,6 +25,22 @@ interface Props<Item> extends Omit<FrameProps, 'hero'> {
 
 const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
 
+const DRAW_DISTANCE = 600;
+const DRAW_STEP = 150;
+const DRAW_STEP_MS = 100;
+
+/** A list that was empty draws what is on screen first, and the rows beyond it a few at a time. */
+function useDrawDistance(hasRows: boolean): number {
+  const [distance, setDistance] = useState(0);
+  if (!hasRows && distance > 0) setDistance(0);
+  useEffect(() => {
+    if (!hasRows || distance >= DRAW_DISTANCE) return;
+    const timer = setTimeout(() => setDistance(distance + DRAW_STEP), DRAW_STEP_MS);
+    return () => clearTimeout(timer);
+  }, [hasRows, distance]);
+  return distance;
+}
+
 /** Rows are recycled, so keep their state in the screen. */
 export function ListPage<Item>({
   query,
@@ -37,8 +53,19 @@ export function ListPage<Item>({
   const refreshControl = usePullToRefresh();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
+  const drawDistance = useDrawDistance(items.length > 0);
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
+
+  const seen = useRef({ first: 0, last: Infinity });
+  const distanceOf = (index: number): number =>
+    Math.max(0, seen.current.first - index, index - seen.current.last);
+
+  function noteSeen(rows: { index: number | null }[]): void {
+    if (rows.length === 0) return;
+    seen.current = { first: rows[0]?.index ?? 0, last: rows.at(-1)?.index ?? 0 };
+    query.showRows?.(seen.current.first, seen.current.last);
+  }
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetchNextPageError)
@@ -63,18 +90,16 @@ export function ListPage<Item>({
         data={items}
         renderItem={({ item, index }) => (
           <View style={styles.row}>
-            <ListRow item={item} index={index}>
+            <ListRow item={item} index={index} distanceOf={distanceOf}>
               {renderItem(item, index, items)}
             </ListRow>
           </View>
         )}
         viewabilityConfig={AS_SOON_AS_SEEN}
-        onViewableItemsChanged={({ viewableItems: seen }) => {
-          if (seen.length > 0) query.showRows?.(seen[0]?.index ?? 0, seen.at(-1)?.index ?? 0);
-        }}
+        onViewableItemsChanged={({ viewableItems }) => noteSeen(viewableItems)}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
-        drawDistance={600}
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
