@@ -52,15 +52,14 @@ export function Chip({
 /** A row of chips that scrolls from edge to edge of the page. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
   // A wide window is likely to have a mouse, which cannot swipe to the hidden chips.
-  if (useWindowDimensions().width > sizes.column)
-    return <View style={styles.group}>{children}</View>;
+  const wraps = useWindowDimensions().width > sizes.column;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={styles.scrolled}
+      contentContainerStyle={[styles.scrolled, wraps && styles.wrapped]}
     >
       {children}
     </ScrollView>
@@ -111,6 +110,7 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   scroller: { flexGrow: 0, marginHorizontal: -space.gutter },
-  scrolled: { gap: space.sm, paddingHorizontal: space.gutter },
+  scrolled: { columnGap: space.sm, paddingHorizontal: space.gutter },
+  wrapped: { width: '100%', flexWrap: 'wrap' },
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.sm },
 });
