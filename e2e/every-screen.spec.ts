@@ -1,4 +1,4 @@
-// Every screen and sheet, empty, full and failing. The other journeys test what they do.
+// The signed-in screens, empty, full and failing, and their sheets. The other journeys test what they do.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
@@ -103,6 +103,8 @@ const SHEETS: Record<string, Sheet[]> = {
     ['price', SCREENS.plan, ['Change price'], 'Save new price'],
     ['month-choice', SCREENS['plan-students'], ['From']],
     ['paste', '/import', ['Paste rows'], 'Check the rows'],
+    ['batch-filter', '/students', ['All batches']],
+    ['dues-order', '/dues', ['By date']],
     ['send-now', '/dues', ['Send reminder now'], 'Remind'],
     ['upi', '/reminder-settings', ['UPI id'], 'Save'],
     ['test-text', SCREENS.wording, ['Send me a test'], 'Send test'],

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { checkScreen, expect, signIn, test } from './support';
-import { button, shown } from './support/controls';
+import { button, shown, tab } from './support/controls';
 
 /** On 3 April: Asha owes 600 of March, Bela has paid ahead, and Charu owes both months. */
 async function runMarch(owner, demo) {
@@ -25,6 +25,9 @@ test('a new institute sees zeros and its first steps', async ({ page, owner }) =
     await page.goto(path);
     await expect(shown(page, words)).toBeVisible();
   }
+  await tab(page, 'Defaulters').click();
+  await expect(shown(page, 'No defaulters')).toBeVisible();
+  await checkScreen(page, 'defaulters-empty', { allSizes: true });
 });
 
 test('each card opens a list with the same total', async ({ page, owner, demo }) => {
