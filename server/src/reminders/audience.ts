@@ -13,6 +13,8 @@ import {
   type WordingKey,
 } from '@fees/core/reminders/wording';
 import { isAmong } from '../db/dialect';
+import { prepared, type Slot } from '../db/prepared';
+import { rowsWith } from '../db/rows';
 import type { DueRow, InstituteRow, PayerRow, StudentRow } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
@@ -27,21 +29,33 @@ export const isAutomatic = (
   channel: Channel,
 ): boolean => institute.gatewayApproved === 1 && services.gateway.supports(channel);
 
+const payersWith = prepared((db, instituteId: Slot, phones: Slot<readonly string[]>) =>
+  db
+    .selectFrom('payers')
+    .selectAll()
+    .where('instituteId', '=', instituteId)
+    .where(isAmong(db, 'phone', phones)),
+);
+
+const openDuesOf = prepared((db, studentIds: Slot<string[]>) =>
+  db
+    .selectFrom('dues')
+    .selectAll()
+    .where(isAmong(db, 'studentId', studentIds))
+    .where(IS_OPEN),
+);
+
 export async function loadPayers(
   scope: Scope,
   phones: readonly string[],
 ): Promise<(phone: string) => PayerChoices> {
-  const rows = await scope
-    .from('payers')
-    .selectAll()
-    .where(isAmong(scope.db, 'phone', phones))
-    .execute();
+  const rows = await payersWith(scope.db, scope.institute.id, phones);
   const byPhone = new Map(rows.map((row) => [row.phone, row]));
   return (phone) => byPhone.get(phone) ?? DEFAULT_PAYER;
 }
 
 export async function loadWordings(scope: Scope): Promise<Record<WordingKey, string>> {
-  const rows = await scope.from('wordings').select(['key', 'wording']).execute();
+  const rows = await rowsWith(scope.db, 'wordings', 'instituteId', [scope.institute.id]);
   return {
     ...DEFAULT_WORDING,
     ...Object.fromEntries(rows.map(({ key, wording }) => [key, wording])),
@@ -94,14 +108,11 @@ export class Audience {
   ) {}
 
   static async of(scope: Scope, studentIds: readonly string[]): Promise<Audience> {
-    const { db } = scope;
     const students = await scope.findAll('students', uniq(studentIds));
-    const theirs = isAmong(
-      db,
-      'studentId',
+    const dues = await openDuesOf(
+      scope.db,
       students.map(({ id }) => id),
     );
-    const dues = await db.selectFrom('dues').selectAll().where(theirs).where(IS_OPEN).execute();
     const payerOf = await loadPayers(
       scope,
       students.map(({ payerPhone }) => payerPhone),

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, addMs } from '@fees/core/calendar';
 import { alertOfFailures } from '../alerts/failures';
-import { saveRows } from '../db/rows';
+import { rowsWith, saveRows, updateRows } from '../db/rows';
 import type { EarlyReportRow, ReminderRow, TextRow } from '../db/schema';
 import type { SendResult } from '../gateways/gateway';
 import { changeInstitute, type Change } from '../institutes/change';
@@ -22,14 +22,10 @@ async function settleText(
   { status, error, mayRetry }: Outcome,
 ): Promise<boolean> {
   const { db } = change;
-  await db.updateTable('texts').set({ status, error }).where('id', '=', text.id).execute();
+  await updateRows(db, 'texts', [text.id], { status, error });
   // A refusal that is reported before the gateway has answered is retried like any other.
   const isRefusal = mayRetry ?? (status === 'failed' && text.status === 'sending');
-  const before = await db
-    .selectFrom('reminders')
-    .selectAll()
-    .where('textId', '=', text.id)
-    .execute();
+  const before = await rowsWith(db, 'reminders', 'textId', [text.id]);
   const after = before.map((row): ReminderRow => {
     const wait = isRefusal ? RETRY_AFTER_MINUTES[row.attempts - 1] : undefined;
     if (wait === undefined) return { ...row, status, reason: null };
@@ -50,8 +46,7 @@ async function moveText(
 ): Promise<void> {
   const failedFor = await changeInstitute(services, key.instituteId, null, async (change) => {
     const text = await change.find('texts', key.id);
-    if (providerId)
-      await change.db.updateTable('texts').set({ providerId }).where('id', '=', text.id).execute();
+    if (providerId) await updateRows(change.db, 'texts', [text.id], { providerId });
     const hasFailed =
       movesOn(text.status, outcome.status, isReport) && (await settleText(change, text, outcome));
     return hasFailed ? change.institute : null;
@@ -76,11 +71,7 @@ export async function recordResult(
   }
   const { providerId } = result;
   await moveText(services, key, { status: 'sent', error: null }, false, providerId);
-  const early = await services.db
-    .selectFrom('earlyReports')
-    .selectAll()
-    .where('providerId', '=', providerId)
-    .execute();
+  const early = await rowsWith(services.db, 'earlyReports', 'providerId', [providerId]);
   for (const { outcome, error } of early)
     await recordDelivery(services, { providerId }, outcome, error ?? undefined);
 }
