@@ -49,9 +49,8 @@ export function reasonToStop(
 
 export interface PlanningFacts {
   due: Due;
-  offsets: Offsets;
+  times: readonly ReminderTime[];
   recipient: Recipient;
-  sendTime: SendTime;
   now: Instant;
   /** A night's job raised this due, perhaps late, so times already past count as missed. */
   keepsMissedTimes: boolean;
@@ -97,8 +96,7 @@ function revise(row: Reminder, at: Instant | undefined, facts: PlanningFacts): R
 
 /** All the rows that a due should have, given the ones that it has. */
 export function planReminders(existing: readonly Reminder[], facts: PlanningFacts): Reminder[] {
-  const { due, now } = facts;
-  const times = reminderTimes(due, facts.offsets, facts.sendTime);
+  const { due, times, now } = facts;
   const rows = existing.map((row) =>
     revise(row, times.find(({ dayOffset }) => dayOffset === row.dayOffset)?.at, facts),
   );

@@ -60,6 +60,8 @@ export const digestJob: Job = {
       .selectFrom('institutes')
       .selectAll()
       .where('nextDigestAt', '<=', clock.now())
+      // After an outage the night comes first, or the figures would leave out its late fees.
+      .where('nextNightAt', '>', clock.now())
       .execute()) {
       if (signal.aborted) return;
       await sendDigest(services, institute).catch((error: unknown) =>

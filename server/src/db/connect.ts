@@ -9,13 +9,13 @@ import {
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
-import { once } from 'lodash-es';
+import { identity, once } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
 
 /** SQLite has no arrays, so a list is bound as JSON. */
-const bindable = (parameters: readonly unknown[]): unknown[] =>
+const withListsAsJson = (parameters: readonly unknown[]): unknown[] =>
   parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
 
 /** An object literal makes rows several times faster than the driver, which sets each field from C++. */
@@ -25,6 +25,7 @@ function rowMaker(statement: Database.Statement): (values: unknown) => object {
 }
 
 function adapted(statement: Database.Statement): SqliteStatement {
+  const bindable = statement.source.includes('json_each') ? withListsAsJson : identity;
   const toRow = once(() => rowMaker(statement));
   return {
     reader: statement.reader,
@@ -32,6 +33,19 @@ function adapted(statement: Database.Statement): SqliteStatement {
     iterate: (parameters) => statement.raw(false).iterate(bindable(parameters)),
     run: (parameters) => statement.run(bindable(parameters)),
   };
+}
+
+const PAUSE_MS = 1000;
+
+/** Copies the log into the database once commits pause, so that no payment or night waits for that. */
+function checkpointTimer(database: Database.Database): NodeJS.Timeout {
+  return setTimeout(() => {
+    try {
+      database.pragma('wal_checkpoint(passive)');
+    } catch {
+      // A busy or full database keeps its log, which loses nothing.
+    }
+  }, PAUSE_MS).unref();
 }
 
 /** Kysely prepares a statement anew for each query, which costs more than most queries do. */
@@ -43,9 +57,14 @@ function reusingStatements(database: Database.Database): SqliteDatabase {
     // Taking the write lock at once makes a second process wait its turn instead of failing.
     memoMethod: (text) => adapted(database.prepare(text === 'begin' ? 'begin immediate' : text)),
   });
+  const checkpoint = checkpointTimer(database);
   return {
-    close: () => database.close(),
+    close: () => {
+      clearTimeout(checkpoint);
+      database.close();
+    },
     prepare: (text) => {
+      if (text === 'commit') checkpoint.refresh();
       // SQLite rolls back by itself on a full disk, and a second rollback would hide that error.
       const isMoot = text === 'rollback' && !database.inTransaction;
       return statements.memo(isMoot ? 'select 1' : text);
@@ -69,7 +88,7 @@ export function openSqlite(file: string): Db {
   // Otherwise each many-row insert writes its undo journal to a file.
   database.pragma('temp_store = MEMORY');
   database.pragma('cache_size = -32000');
-  // A night writes the same index pages again and again, so fewer checkpoints copy far less.
+  // For when commits never pause. It leaves room for a whole night of 5,000 students.
   database.pragma('wal_autocheckpoint = 8000');
   const dialect = new SqliteDialect({ database: reusingStatements(database) });
   dialect.createAdapter = () => new AtomicMigrations();

@@ -55,6 +55,27 @@ export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): P
     .execute(read);
 }
 
+/**
+ * For work that is done again if a power cut loses it. Its commits do not wait for the disk; the
+ * next ordinary commit makes them last too, so nothing that came after them can outlive them.
+ */
+export function withoutWaitingForDisk<Result>(
+  db: Db,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const [relax, restore] = isSqlite(db)
+    ? ['pragma synchronous = normal', 'pragma synchronous = full']
+    : ['set synchronous_commit = off', 'reset synchronous_commit'];
+  return db.connection().execute(async (connection) => {
+    await sql.raw(relax).execute(connection);
+    try {
+      return await work(connection);
+    } finally {
+      await sql.raw(restore).execute(connection);
+    }
+  });
+}
+
 /** `column in (values)` as one parameter, so that one statement serves a list of every length. */
 export function isAmong(
   db: Db,

@@ -85,6 +85,7 @@ export async function saveRows<Name extends RecordTable>(
   before: readonly Tables[Name][],
   after: readonly Tables[Name][],
 ): Promise<void> {
+  if (before.length === 0) return insertRows(db, table, after);
   const unmatched = new Map(before.map((row) => [row.id, row]));
   const added: Tables[Name][] = [];
   const updates = new Map<string, { changes: AnyRow; ids: string[] }>();

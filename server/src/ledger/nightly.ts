@@ -13,7 +13,7 @@ import {
 import { isUpcoming } from '@fees/core/ledger/status';
 import type { PlanBook } from '@fees/core/ledger/types';
 import { dayAt, instantAt } from '@fees/core/zone';
-import { isAmong, jobConcurrency } from '../db/dialect';
+import { isAmong, jobConcurrency, withoutWaitingForDisk } from '../db/dialect';
 import type { StudentRow } from '../db/schema';
 import { changeInstitute, type Change } from '../institutes/change';
 import type { Job } from '../jobs/runner';
@@ -55,6 +55,8 @@ async function raiseWithoutHistory(
 }
 
 /** Works on the students of `ids`, and returns those who still need a full replay. */
+type Step = (change: Change, ids: string[]) => Promise<string[]>;
+
 async function raiseSome(change: Change, ids: string[]): Promise<string[]> {
   const students = await currentRows(change, ids);
   const [simple, others] = partition(
@@ -66,7 +68,7 @@ async function raiseSome(change: Change, ids: string[]): Promise<string[]> {
   return [...others, ...rest].map(({ id }) => id);
 }
 
-async function replaySome(change: Change, ids: string[]): Promise<void> {
+async function replaySome(change: Change, ids: string[]): Promise<string[]> {
   const plans = await loadPlanBook(change);
   const stored = await loadLedgers(change.db, await currentRows(change, ids));
   await commitReworks(
@@ -75,6 +77,7 @@ async function replaySome(change: Change, ids: string[]): Promise<void> {
     stored.map((ledger) => rework(change, plans, ledger)),
     { isNight: true },
   );
+  return [];
 }
 
 async function runNight(services: Services, instituteId: string, timeZone: string): Promise<void> {
@@ -88,20 +91,25 @@ async function runNight(services: Services, instituteId: string, timeZone: strin
     .where((eb) => eb('nextRaiseOn', '<=', today).or('nextLateFeeOn', '<=', today))
     .orderBy('id')
     .execute();
-  const toReplay: string[] = [];
-  for (const ids of chunk(
+  const inSteps = async (ids: string[], size: number, work: Step): Promise<string[]> => {
+    const left: string[] = [];
+    for (const some of chunk(ids, size)) {
+      const undone = await withoutWaitingForDisk(db, (connection) =>
+        changeInstitute({ ...services, db: connection }, instituteId, null, (change) =>
+          work(change, some),
+        ),
+      );
+      left.push(...undone);
+      await yieldToRequests();
+    }
+    return left;
+  };
+  const toReplay = await inSteps(
     waiting.map(({ id }) => id),
     RAISES_AT_ONCE,
-  )) {
-    toReplay.push(
-      ...(await changeInstitute(services, instituteId, null, (change) => raiseSome(change, ids))),
-    );
-    await yieldToRequests();
-  }
-  for (const ids of chunk(toReplay, REPLAYS_AT_ONCE)) {
-    await changeInstitute(services, instituteId, null, (change) => replaySome(change, ids));
-    await yieldToRequests();
-  }
+    raiseSome,
+  );
+  await inSteps(toReplay, REPLAYS_AT_ONCE, replaySome);
   await db
     .updateTable('institutes')
     .set({ nextNightAt: nextMidnight(startedAt, timeZone) })

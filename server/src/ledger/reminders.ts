@@ -1,6 +1,7 @@
-import { chunk, groupBy } from 'lodash-es';
+import { chunk, flatMap, groupBy, memoize } from 'lodash-es';
+import type { Day } from '@fees/core/calendar';
 import type { Due, PlanBook } from '@fees/core/ledger/types';
-import { planReminders, type Offsets } from '@fees/core/reminders/plan';
+import { planReminders, reminderTimes, type Offsets } from '@fees/core/reminders/plan';
 import { isAmong } from '../db/dialect';
 import { prepared, type Slot } from '../db/prepared';
 import { rowsWith, saveRows } from '../db/rows';
@@ -8,6 +9,7 @@ import type { DueRow, FeeRow, ReminderRow, StudentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
 import { loadPlanBook } from '../plans/book';
 import { IS_OPEN } from './queries';
+import { ownedBy } from './save';
 
 const NO_OFFSETS: Offsets = { reminderOffsets: [], followUpOffsets: [] };
 
@@ -41,30 +43,34 @@ export async function syncReminders(
   debtors: readonly Debtor[],
 ): Promise<void> {
   const { db, institute, now } = change;
-  const dueIds = debtors.flatMap(({ dues }) => dues.map(({ id }) => id));
+  const dueIds = flatMap(debtors, ({ dues }) => dues.map(({ id }) => id));
   if (dueIds.length === 0) return;
   const before = await rowsWith(db, 'reminders', 'dueId', dueIds);
   const byDue = groupBy(before, 'dueId');
   const optOuts = await optOutsOf(db, institute.id);
   const optedOut = new Set(optOuts.map(({ phone }) => phone));
 
-  const after = debtors.flatMap((debtor) => {
+  // Most dues of a night share their plan and their day.
+  const timesOf = memoize((offsets: Offsets) =>
+    memoize((payBy: Day) => reminderTimes({ payBy }, offsets, institute)),
+  );
+
+  const after: ReminderRow[] = [];
+  for (const debtor of debtors) {
     const { student } = debtor;
-    const owner = { instituteId: institute.id, studentId: student.id };
     const recipient = {
       archived: student.status === 'archived',
       optedOut: optedOut.has(student.payerPhone),
       phoneValid: student.phoneValid === 1,
     };
-    return debtor.dues.flatMap((due) => {
-      const offsets = offsetsFor(due, debtor, plans);
+    for (const due of debtor.dues) {
+      const times = timesOf(offsetsFor(due, debtor, plans))(due.payBy);
       const keepsMissedTimes = debtor.raisedByNight?.has(due.id) ?? false;
-      const facts = { due, offsets, recipient, sendTime: institute, now, keepsMissedTimes };
-      return planReminders(byDue[due.id] ?? [], facts).map(
-        (row) => Object.assign(row, owner) as ReminderRow,
-      );
-    });
-  });
+      const facts = { due, times, recipient, now, keepsMissedTimes };
+      for (const row of planReminders(byDue[due.id] ?? [], facts))
+        after.push(ownedBy(student, row));
+    }
+  }
   await saveRows(db, 'reminders', before, after);
 }
 

@@ -1,4 +1,4 @@
-import { differenceBy } from 'lodash-es';
+import { flatMap } from 'lodash-es';
 import { insertRows, saveRows } from '../db/rows';
 import type { AllocationRow, Db, StudentRow } from '../db/schema';
 import type { StoredLedger, StudentLedger } from './load';
@@ -8,23 +8,44 @@ export interface LedgerDiff {
   after: StoredLedger;
 }
 
+type Owned = Pick<AllocationRow, 'instituteId' | 'studentId'>;
+
+/** Makes a record from `core` a row of the student's, in place. */
+export function ownedBy<Item extends object>(student: StudentRow, item: Item): Item & Owned {
+  const row = item as Item & Owned;
+  row.instituteId = student.instituteId;
+  row.studentId = student.id;
+  return row;
+}
+
 export function storedForm(ledger: StudentLedger): StoredLedger {
-  const { student, lastSeq, nextRaiseOn, credit } = ledger;
-  const owner = { instituteId: student.instituteId, studentId: student.id };
-  const status: StudentRow['status'] = ledger.archived ? 'archived' : 'active';
+  const { student } = ledger;
+  student.status = ledger.archived ? 'archived' : 'active';
+  student.lastSeq = ledger.lastSeq;
+  student.nextRaiseOn = ledger.nextRaiseOn;
+  student.credit = ledger.credit;
   return {
-    student: Object.assign(student, { status, lastSeq, nextRaiseOn, credit }),
+    student,
     fees: ledger.fees.map((fee) =>
-      Object.assign({}, fee, owner, { pauses: JSON.stringify(fee.pauses) }),
+      ownedBy(student, { ...fee, pauses: JSON.stringify(fee.pauses) }),
     ),
-    dues: ledger.dues.map((due) => Object.assign(due, owner)),
+    dues: ledger.dues.map((due) => ownedBy(student, due)),
     payments: [...ledger.payments, ...ledger.voidPayments],
     refunds: ledger.refunds,
-    allocations: ledger.allocations.map((allocation) => Object.assign(allocation, owner)),
+    allocations: ledger.allocations.map((allocation) => ownedBy(student, allocation)),
   };
 }
 
-const allocationKey = (row: AllocationRow): string => `${row.paymentId} ${row.dueId} ${row.amount}`;
+/** Those of `rows` that `others` lacks. A replay leaves most allocations as they were. */
+function lacking(rows: AllocationRow[], others: AllocationRow[]): AllocationRow[] {
+  return rows.filter(
+    ({ paymentId, dueId, amount }) =>
+      !others.some(
+        (other) =>
+          other.dueId === dueId && other.paymentId === paymentId && other.amount === amount,
+      ),
+  );
+}
 
 /** Writes only what differs. */
 export async function saveLedgers(db: Db, diffs: readonly LedgerDiff[]): Promise<void> {
@@ -38,17 +59,17 @@ export async function saveLedgers(db: Db, diffs: readonly LedgerDiff[]): Promise
   );
   for (const table of ['fees', 'dues', 'payments', 'refunds'] as const) {
     const rows = (ledgers: StoredLedger[]): StoredLedger[typeof table][number][] =>
-      ledgers.flatMap<StoredLedger[typeof table][number]>((ledger) => ledger[table]);
+      flatMap<StoredLedger, StoredLedger[typeof table][number]>(ledgers, (ledger) => ledger[table]);
     await saveRows(db, table, rows(before), rows(after));
   }
-  const old = before.flatMap(({ allocations }) => allocations);
-  const current = after.flatMap(({ allocations }) => allocations);
-  for (const { paymentId, dueId } of differenceBy(old, current, allocationKey)) {
+  const gone = flatMap(diffs, (diff) => lacking(diff.before.allocations, diff.after.allocations));
+  const added = flatMap(diffs, (diff) => lacking(diff.after.allocations, diff.before.allocations));
+  for (const { paymentId, dueId } of gone) {
     await db
       .deleteFrom('allocations')
       .where('paymentId', '=', paymentId)
       .where('dueId', '=', dueId)
       .execute();
   }
-  await insertRows(db, 'allocations', differenceBy(current, old, allocationKey));
+  await insertRows(db, 'allocations', added);
 }

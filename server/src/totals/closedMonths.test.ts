@@ -1,3 +1,4 @@
+import { sumBy } from 'lodash-es';
 import { expect, it } from 'vitest';
 import { rupees } from '../testing/client';
 import { useTestServer } from '../testing/server';
@@ -15,6 +16,8 @@ it('shows at once each change that reaches back into a month that has ended', as
     const { statement } = await owner.get('/reports/month?month=2027-03');
     const bar = (await owner.get('/dashboard')).chart.find(({ month }) => month === '2027-03');
     expect(bar).toMatchObject({ billed: statement.billed, collected: statement.collected });
+    const { items, total, count } = await owner.get('/dues');
+    expect([total, count]).toEqual([sumBy(items, 'figure'), items.length]);
     return [statement.billed, statement.lateFees, statement.collected].map(
       (amount) => amount / 100,
     );

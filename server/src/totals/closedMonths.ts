@@ -2,6 +2,7 @@
 import { LRUCache } from 'lru-cache';
 import { addDays, firstDay, monthOf, type Day } from '@fees/core/calendar';
 import { newId } from '@fees/core/ids';
+import type { DueRow, PaymentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
 import type { LedgerDiff } from '../ledger/save';
@@ -10,7 +11,7 @@ import type { Span } from './sums';
 
 const known = new LRUCache<string, object>({ max: 20_000 });
 
-/** `add` may read only what `pastFacts` lists. */
+/** `add` may read only what `DUE_FACTS` and `PAYMENT_FACTS` list. */
 export async function remembered<Sums extends object>(
   scope: Scope,
   name: string,
@@ -34,24 +35,37 @@ export async function forgetPast({ db, institute }: Change): Promise<void> {
     .execute();
 }
 
-function pastFacts({ dues, payments }: StoredLedger, before: Day): string {
-  const ofDues = dues
-    .filter((due) => due.dueDate < before)
-    .map((due) =>
-      [
-        due.dueDate,
-        due.kind,
-        due.amount,
-        due.lateFeeOn,
-        due.lateFeeApplied,
-        due.lateFeeWaived,
-        due.lateFeeWaivedOn,
-      ].join(),
-    );
-  const ofPayments = payments
-    .filter(({ paidOn }) => paidOn < before)
-    .map(({ paidOn, amount, voidedAt }) => [paidOn, amount, voidedAt].join());
-  return [...ofDues, ...ofPayments].sort().join();
+const DUE_FACTS = [
+  'dueDate',
+  'kind',
+  'amount',
+  'withdrawnOn',
+  'lateFeeOn',
+  'lateFeeApplied',
+  'lateFeeWaived',
+  'lateFeeWaivedOn',
+] as const;
+const PAYMENT_FACTS = ['paidOn', 'amount', 'voidedAt'] as const;
+
+function differ<Row extends { id: string }>(
+  before: Row[],
+  after: Row[],
+  facts: readonly (keyof Row)[],
+): boolean {
+  if (before.length !== after.length) return true;
+  const old = new Map(before.map((row) => [row.id, row]));
+  return after.some((row) => facts.some((fact) => old.get(row.id)?.[fact] !== row[fact]));
+}
+
+function reachesBack({ before, after }: LedgerDiff, day: Day): boolean {
+  const dues = (ledger: StoredLedger): DueRow[] =>
+    ledger.dues.filter(({ dueDate }) => dueDate < day);
+  const payments = (ledger: StoredLedger): PaymentRow[] =>
+    ledger.payments.filter(({ paidOn }) => paidOn < day);
+  return (
+    differ(dues(before), dues(after), DUE_FACTS) ||
+    differ(payments(before), payments(after), PAYMENT_FACTS)
+  );
 }
 
 export async function forgetPastIfChanged(
@@ -60,10 +74,5 @@ export async function forgetPastIfChanged(
 ): Promise<void> {
   // Two days' margin: a reader may already be in the next month, by its clock or a new time zone.
   const closedBefore = firstDay(monthOf(addDays(change.today, 2)));
-  if (
-    diffs.some(
-      ({ before, after }) => pastFacts(before, closedBefore) !== pastFacts(after, closedBefore),
-    )
-  )
-    await forgetPast(change);
+  if (diffs.some((diff) => reachesBack(diff, closedBefore))) await forgetPast(change);
 }

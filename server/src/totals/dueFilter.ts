@@ -23,6 +23,8 @@ export const PAY_BY = sql.ref<Day>('dues.payBy');
 export const UNSETTLED = sql.ref<Money>('dues.unsettled');
 
 export const datedIn = (month: Month): Condition => within(DUE_DATE, spanOf(month));
+// The bound is always true, but without one SQLite may walk every due, not just the open ones.
+const IS_OPEN_ON_ANY_DAY: Condition = sql`${IS_OPEN} and ${PAY_BY} > ''`;
 const isLate = (today: Day): Condition => sql`${PAY_BY} < ${today}`;
 
 /** The running month also takes in last month's joiner, who may still have days left to pay. */
@@ -37,8 +39,7 @@ function conditionOf(name: DueFilterName, today: Day, month: Month | undefined):
   const standing = sql<SqlBool>`"dues"."withdrawnOn" is null and ${month ? datedIn(month) : sql`true`}`;
   switch (name) {
     case 'toCollect':
-      // Always true, but without a bound on `payBy` SQLite may walk every due, not just open ones.
-      return sql`${IS_OPEN} and ${PAY_BY} > '' and (${isLate(today)} or ${isAwaited(today, month)})`;
+      return sql`${IS_OPEN_ON_ANY_DAY} and (${isLate(today)} or ${isAwaited(today, month)})`;
     case 'overdue':
       return sql`${IS_OPEN} and ${isLate(today)}`;
     case 'pending':
@@ -50,7 +51,8 @@ function conditionOf(name: DueFilterName, today: Day, month: Month | undefined):
     case 'paid':
       return sql`${standing} and ${UNSETTLED} = 0 and "dues"."waivedOn" is null`;
     case 'waived':
-      return sql`${standing} and "dues"."waivedOn" is not null`;
+      // A bound, for the same reason as that on open dues.
+      return sql`${standing} and "dues"."waivedOn" > ''`;
     case 'all':
       return standing;
   }
@@ -62,8 +64,6 @@ const SETTLED_FIGURES: Partial<Record<DueFilterName, RawBuilder<Money>>> = {
   all: sql`"dues"."amount" + "dues"."lateFeeApplied"`,
 };
 
-export const isOwedFilter = (name: DueFilterName): boolean => !(name in SETTLED_FIGURES);
-
 /** The amount that a filter adds up. */
 export const figureOf = (name: DueFilterName): RawBuilder<Money> =>
   SETTLED_FIGURES[name] ?? UNSETTLED;
@@ -74,6 +74,8 @@ export function studentsMatching(scope: Scope, search: string): Expression<{ id:
     .select('students.id')
     .where(contains(scope.db, 'students.searchText', search.toLowerCase()));
 }
+
+export const openDues = (scope: Scope): DuesQuery => scope.from('dues').where(IS_OPEN_ON_ANY_DAY);
 
 export function filteredDues(scope: Scope, filter: DueFilter): DuesQuery {
   let dues = scope.from('dues').where(conditionOf(filter.filter, scope.today, filter.month));

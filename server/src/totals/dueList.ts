@@ -8,16 +8,17 @@ import { fetchPage } from '../db/paging';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
 import { DUE_VIEW_COLUMNS, dueView } from '../ledger/views';
+import { tallyEveryDue, tallyEveryPaidDue } from './allTime';
 import {
   DUE_DATE,
   figureOf,
   filteredDues,
-  isOwedFilter,
   PAY_BY,
   tallyDues,
   UNSETTLED,
   type DuesQuery,
 } from './dueFilter';
+import type { Tally } from './sums';
 
 async function describeDues(
   scope: Scope,
@@ -44,11 +45,19 @@ async function duesInOrder(
   return ids.flatMap((id) => byId[id] ?? []);
 }
 
+function tallyList(scope: Scope, query: DueFilter): Promise<Tally> {
+  const { filter, month, datedIn, batchId, feePlanId, search } = query;
+  const isNarrowed = [month, datedIn, batchId, feePlanId, search].some(Boolean);
+  if (filter === 'all' && !isNarrowed) return tallyEveryDue(scope);
+  if (filter === 'paid' && !isNarrowed) return tallyEveryPaidDue(scope);
+  return tallyDues(scope, query);
+}
+
 export async function listDues(scope: Scope, query: DueListQuery): Promise<DueList> {
   const figure = figureOf(query.filter);
   const keys: Record<DueSort, Expression<string | number>> = {
-    // As an expression, so that SQLite sorts the few open dues instead of walking all by date.
-    date: isOwedFilter(query.filter) ? sql`${DUE_DATE} || ''` : DUE_DATE,
+    // As an expression, so that SQLite sorts the few open or waived dues instead of walking all by date.
+    date: ['paid', 'all'].includes(query.filter) ? DUE_DATE : sql`${DUE_DATE} || ''`,
     amount: figure,
     daysLate: PAY_BY,
   };
@@ -65,7 +74,7 @@ export async function listDues(scope: Scope, query: DueListQuery): Promise<DueLi
   return {
     items: await duesInOrder(scope, items, figure),
     nextCursor,
-    ...(await tallyDues(scope, query)),
+    ...(await tallyList(scope, query)),
   };
 }
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { sumBy } from 'lodash-es';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
+import { DUE_FILTERS } from '@fees/core/api/dueList';
 import { addMonths, monthOf } from '@fees/core/calendar';
 import { rupees } from '../testing/client';
 import { histories, playHistory } from '../testing/history';
@@ -22,6 +23,12 @@ it.each(fc.sample(histories, { seed: 2027, numRuns: 5 }).map((steps) => [steps])
     for (const student of students) dues.push(...(await owner.dues(student)));
     const lastMonth = addMonths(monthOf(owner.today), 4);
     let owed = 0;
+
+    for (const filter of DUE_FILTERS) {
+      const { total, count } = await owner.get(`/dues?filter=${filter}`);
+      const rows = await owner.all(`/dues?filter=${filter}`);
+      expect([total, count]).toEqual([sumBy(rows, 'figure'), rows.length]);
+    }
 
     for (let month = '2026-12'; month <= lastMonth; month = addMonths(month, 1)) {
       const cards = await owner.get(`/dashboard?month=${month}`);

@@ -6,11 +6,10 @@ import type { Scope } from '../institutes/scope';
 import { remembered } from './closedMonths';
 import { collectedIn, refundedIn } from './collected';
 import { DUE_DATE } from './dueFilter';
-import { spanOf, sum, sumWhere, tally, within, type Span } from './sums';
+import { FIRST_DAY_EVER, spanOf, sum, sumWhere, tally, within, type Span } from './sums';
 
 type Movements = Omit<Statement, 'owedAtStart' | 'owedAtEnd'>;
 
-const FIRST_DAY_EVER = '0000-01-01';
 const AMOUNT = sql.ref<Money>('dues.amount');
 
 /** An opening balance was brought in from the old books, so it is not billed. */

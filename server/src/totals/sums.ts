@@ -11,6 +11,8 @@ import type { Money } from '@fees/core/money';
 /** From one day to another, both included. */
 export type Span = readonly [from: Day, to: Day];
 
+export const FIRST_DAY_EVER = '0000-01-01';
+
 export const spanOf = (month: Month): Span => [firstDay(month), lastDay(month)];
 
 export const within = (day: Expression<unknown>, [from, to]: Span): RawBuilder<SqlBool> =>
