@@ -1,4 +1,4 @@
-import { groupBy, memoize } from 'lodash-es';
+import { groupBy, memoize, min } from 'lodash-es';
 import type { MonthResult } from '@fees/core/api/reminders';
 import { addDays, firstDay, lastDay, type Day, type Month } from '@fees/core/calendar';
 import { sumOf } from '@fees/core/money';
@@ -16,11 +16,14 @@ export async function monthResultOf(scope: Scope, month: Month): Promise<MonthRe
     .where('texts.status', 'in', ['sent', 'delivered', 'opened']);
   const counts = await texts
     .select((eb) => ['texts.status', eb.fn.countAll<number>().as('count')])
+    .select((eb) => eb.fn.min('texts.id').as('firstId'))
     .groupBy('texts.status')
     .execute();
   const reminded = await texts
     .innerJoin('reminders', 'reminders.textId', 'texts.id')
     .select(['reminders.dueId', 'texts.day', 'texts.at'])
+    // The join implies it, but without it PostgreSQL walks the reminders of every earlier month.
+    .where('reminders.textId', '>=', min(counts.map(({ firstId }) => firstId)) ?? '')
     .execute();
   const allocations = await scope
     .from('payments')
