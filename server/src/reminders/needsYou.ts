@@ -29,7 +29,8 @@ interface Attention {
 
 export async function findAttention(scope: Scope): Promise<Attention> {
   const { db, today } = scope;
-  const failures = await standingFailures(scope).execute();
+  // Every query here has a full order, since the list is paged by position.
+  const failures = await standingFailures(scope).orderBy('reminders.id').execute();
   const unusual = await scope
     .from('students')
     .select(['id', 'status', 'phoneValid', 'promisedOn', 'remindersHeld'])
@@ -41,6 +42,7 @@ export async function findAttention(scope: Scope): Promise<Attention> {
         eb('promisedOn', 'is not', null),
       ]),
     )
+    .orderBy('id')
     .execute();
   const active = unusual.filter(({ status }) => status === 'active');
   const promisers = active.filter(({ promisedOn }) => promisedOn !== null && promisedOn < today);
@@ -57,6 +59,7 @@ export async function findAttention(scope: Scope): Promise<Attention> {
     )
     .where(IS_OPEN)
     .whereRef('dues.dueDate', '<=', 'students.promisedOn')
+    .orderBy('dues.studentId')
     .execute();
   const unpaid = await scope
     .from('dues')
@@ -65,6 +68,7 @@ export async function findAttention(scope: Scope): Promise<Attention> {
     .where('payBy', '<', today)
     .where(NOTHING_LEFT_TO_SEND)
     .orderBy('payBy')
+    .orderBy('dues.studentId')
     .execute();
 
   const archived = new Set(
