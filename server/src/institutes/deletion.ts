@@ -8,7 +8,11 @@ import { changeInstitute, type Change } from './change';
 import { updateInstitute } from './update';
 
 const WAIT_MS = DAYS_TO_CANCEL_DELETION * DAY_MS;
-const STUDENTS_AT_ONCE = 50;
+const ROWS_AT_ONCE = [
+  ['students', 50],
+  ['texts', 2000],
+  ['activity', 2000],
+] as const;
 
 export const deletionTime = (requestedAt: Instant): Instant => addMs(requestedAt, WAIT_MS);
 
@@ -37,15 +41,21 @@ export async function cancelDeletion(change: Change): Promise<void> {
   change.log({ action: 'deletion.cancelled', detail, need: 'owner' });
 }
 
-/** Deletes a few students, or the institute once none is left. Their rows follow by foreign key. */
+/** Deletes a part of a large table, or the institute once they are empty. The rest follows by foreign key. */
 async function eraseSome(change: Change): Promise<'more' | 'done'> {
   const { db, institute } = change;
   if (!isDoomed(change)) return 'done';
-  const { numDeletedRows } = await db
-    .deleteFrom('students')
-    .where('id', 'in', change.from('students').select('id').limit(STUDENTS_AT_ONCE))
-    .executeTakeFirst();
-  if (numDeletedRows > 0n) return 'more';
+  for (const [table, count] of ROWS_AT_ONCE) {
+    const some = change
+      .from(table as 'texts')
+      .select('id')
+      .limit(count);
+    const { numDeletedRows } = await db
+      .deleteFrom(table)
+      .where('id', 'in', some)
+      .executeTakeFirst();
+    if (numDeletedRows > 0n) return 'more';
+  }
   await db.deleteFrom('institutes').where('id', '=', institute.id).execute();
   const otherPlace = await db
     .selectFrom('memberships')
