@@ -31,7 +31,8 @@ function adapted(statement: Database.Statement): SqliteStatement {
     reader: statement.reader,
     all: (parameters) => statement.raw(true).all(bindable(parameters)).map(toRow()),
     iterate: (parameters) => statement.raw(false).iterate(bindable(parameters)),
-    run: (parameters) => statement.run(bindable(parameters)),
+    // The driver reads arguments faster than an array, which tells in a many-row insert.
+    run: (parameters) => statement.run(...bindable(parameters)),
   };
 }
 
