@@ -54,7 +54,8 @@ function attempt(entry: OutboxEntry, token: string | null): Promise<Attempt> {
 
 async function sendOne(entry: OutboxEntry, token: string | null): Promise<Attempt> {
   const outcome = await attempt(entry, token);
-  if (outcome.synced) void refreshInstitute(entry.instituteId);
+  // A moment later, so that the page which follows the form asks first, and the form not at all.
+  if (outcome.synced) setTimeout(() => void refreshInstitute(entry.instituteId));
   await publish(entry.userId, token);
   return outcome;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, shadows, space } from '../../theme';
+import { gapOf } from './Layout';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export function Card({ onPress, label, gap = space.md, style, children }: Props): ReactElement {
-  const look = [styles.card, { gap }, style];
+  const look = [styles.card, gapOf(gap), style];
   if (!onPress) return <View style={look}>{children}</View>;
   return (
     <Touchable aria-label={label} onPress={onPress} style={look}>

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, space } from '../../theme';
@@ -8,13 +9,16 @@ interface Props {
   children?: ReactNode;
 }
 
+/** From a sheet, which the web compiles once: every row of a list has several gaps. */
+export const gapOf = memoize((gap: number): ViewStyle => StyleSheet.create({ box: { gap } }).box);
+
 export function Column({
   gap = space.md,
   grow,
   style,
   children,
 }: Props & { grow?: boolean }): ReactElement {
-  return <View style={[{ gap }, grow && styles.grow, style]}>{children}</View>;
+  return <View style={[gapOf(gap), grow && styles.grow, style]}>{children}</View>;
 }
 
 interface RowProps extends Props {
@@ -37,7 +41,7 @@ export function Row({
     <View
       style={[
         styles.row,
-        { gap },
+        gapOf(gap),
         wrap && styles.wrap,
         spread && styles.spread,
         equal && styles.top,
