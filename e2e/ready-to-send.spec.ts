@@ -30,6 +30,10 @@ test('with no gateway the owner taps through the texts, and one just paid drops 
   await checkScreen(page, 'ready-list', { allSizes: true });
   await button(page, 'Send 3 reminders').click();
 
+  // Were the list read after the payment below, Ravi would drop out before the tap.
+  const readAgain = page.waitForResponse(
+    async (answer) => answer.url().endsWith('/ready') && (await answer.json()).count === 2,
+  );
   const opening = context.waitForEvent('page');
   await button(page, 'Open WhatsApp').click();
   const whatsApp = await opening;
@@ -40,6 +44,7 @@ test('with no gateway the owner taps through the texts, and one just paid drops 
   await whatsApp.close();
   await expect(page.getByText('2 of 3', { exact: true })).toBeVisible();
 
+  await readAgain;
   await owner.pay(students[1].id, 150_000, today);
   await button(page, 'Open WhatsApp').click();
   await expect(page.getByText('Ravi Nair no longer needs this reminder.')).toBeVisible();
