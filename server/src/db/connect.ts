@@ -14,9 +14,11 @@ import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
 
+type Values = readonly unknown[];
+
 /** SQLite has no arrays, so a list is bound as JSON. */
-const withListsAsJson = (parameters: readonly unknown[]): unknown[] =>
-  parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+const withListsAsJson = (values: Values): Values =>
+  values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
 
 /** An object literal makes rows several times faster than the driver, which sets each field from C++. */
 function rowMaker(statement: Database.Statement): (values: unknown) => object {
@@ -25,7 +27,9 @@ function rowMaker(statement: Database.Statement): (values: unknown) => object {
 }
 
 function adapted(statement: Database.Statement): SqliteStatement {
-  const bindable = statement.source.includes('json_each') ? withListsAsJson : identity;
+  const bindable: (values: Values) => Values = statement.source.includes('json_each')
+    ? withListsAsJson
+    : identity;
   const toRow = once(() => rowMaker(statement));
   return {
     reader: statement.reader,
