@@ -1,17 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { chunk, partition } from 'lodash-es';
+import { chunk } from 'lodash-es';
 import pLimit from 'p-limit';
-import {
-  MINUTE_MS,
-  addDays,
-  addMs,
-  earlier,
-  lastDay,
-  monthOf,
-  type Instant,
-} from '@fees/core/calendar';
-import { isUpcoming } from '@fees/core/ledger/status';
-import type { PlanBook } from '@fees/core/ledger/types';
+import { MINUTE_MS, addDays, addMs, earlier, type Instant } from '@fees/core/calendar';
 import { dayAt, instantAt } from '@fees/core/zone';
 import { isAmong, jobConcurrency, withoutWaitingForDisk } from '../db/dialect';
 import type { StudentRow } from '../db/schema';
@@ -19,8 +9,9 @@ import { changeInstitute, type Change } from '../institutes/change';
 import type { Job } from '../jobs/runner';
 import { loadPlanBook } from '../plans/book';
 import type { Services } from '../services';
-import { commitReworks, rework, type Rework } from './change';
-import { loadLedgers, loadSchedules } from './load';
+import { commitReworks, rework } from './change';
+import { loadLedgers } from './load';
+import { reworkWithoutHistory } from './withoutHistory';
 
 // Sized so that one transaction holds up a request for a few hundredths of a second at most.
 const RAISES_AT_ONCE = 250;
@@ -30,42 +21,19 @@ const RETRY_MS = 5 * MINUTE_MS;
 export const nextMidnight = (now: Instant, timeZone: string): Instant =>
   instantAt(addDays(dayAt(now, timeZone), 1), 0, timeZone);
 
-/**
- * An upcoming due of a student with no credit has no history to replay: no money can reach it,
- * and it changes no older due. Returns the students for whom that did not hold.
- */
-async function raiseWithoutHistory(
-  change: Change,
-  plans: PlanBook,
-  students: StudentRow[],
-): Promise<StudentRow[]> {
-  const { today } = change;
-  const stored = await loadSchedules(change.db, students, lastDay(monthOf(today)));
-  const tried = stored.map((ledger) => rework(change, plans, ledger));
-  const isSimple = ({ before, after }: Rework): boolean =>
-    before.dues.every((due) => due.paidAmount === 0) &&
-    after.dues.every((due) => isUpcoming(due, today));
-  const [simple, others] = partition(tried, isSimple);
-  for (const { before, after } of simple) {
-    const [old, fresh] = [before.student.nextLateFeeOn, after.student.nextLateFeeOn];
-    after.student.nextLateFeeOn = old && fresh ? earlier(old, fresh) : (old ?? fresh);
-  }
-  await commitReworks(change, plans, simple, { isNight: true });
-  return others.map(({ before }) => before.student);
-}
-
 /** Works on the students of `ids`, and returns those who still need a full replay. */
 type Step = (change: Change, ids: string[]) => Promise<string[]>;
 
 async function raiseSome(change: Change, ids: string[]): Promise<string[]> {
+  const plans = await loadPlanBook(change);
   const students = await currentRows(change, ids);
-  const [simple, others] = partition(
-    students,
-    ({ credit, nextLateFeeOn }) =>
-      credit === 0 && (nextLateFeeOn === null || nextLateFeeOn > change.today),
-  );
-  const rest = await raiseWithoutHistory(change, await loadPlanBook(change), simple);
-  return [...others, ...rest].map(({ id }) => id);
+  const { done, toReplay } = await reworkWithoutHistory(change, plans, students);
+  for (const { before, after } of done) {
+    const [old, fresh] = [before.student.nextLateFeeOn, after.student.nextLateFeeOn];
+    after.student.nextLateFeeOn = old && fresh ? earlier(old, fresh) : (old ?? fresh);
+  }
+  await commitReworks(change, plans, done, { isNight: true });
+  return toReplay.map(({ id }) => id);
 }
 
 async function replaySome(change: Change, ids: string[]): Promise<string[]> {

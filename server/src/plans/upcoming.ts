@@ -1,37 +1,17 @@
 // A change to a plan reaches thousands of students, and replaying each one's history would hold
 // the institute's lock for many seconds. Most of them need no replay.
 import { chunk, groupBy, partition } from 'lodash-es';
-import { lastDay, monthOf, type Day } from '@fees/core/calendar';
-import { isUpcoming, lateFeeDay } from '@fees/core/ledger/status';
+import { lastDay, monthOf } from '@fees/core/calendar';
+import { lateFeeDay } from '@fees/core/ledger/status';
 import { isAmong } from '../db/dialect';
 import type { StudentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
-import {
-  changeLedgers,
-  commitReworks,
-  rework,
-  type LedgerEdit,
-  type Rework,
-} from '../ledger/change';
-import { loadSchedules } from '../ledger/load';
+import { changeLedgers, commitReworks, type LedgerEdit } from '../ledger/change';
 import { IS_OPEN } from '../ledger/queries';
+import { reworkWithoutHistory } from '../ledger/withoutHistory';
 import { loadPlanBook } from './book';
 
 const STUDENTS_AT_ONCE = 250;
-
-/**
- * Money that passed by an open due passes by any other amount too, and never reaches a due raised
- * later. So the history settles as it did, unless a due that asked for nothing now asks.
- */
-function leavesHistoryAlone({ before, after }: Rework, today: Day): boolean {
-  const askedNothing = before.dues.filter((due) => due.unsettled === 0).map(({ id }) => id);
-  return (
-    before.dues.every((due) => due.paidAmount === 0) &&
-    after.dues.every(
-      (due) => isUpcoming(due, today) && (due.unsettled === 0 || !askedNothing.includes(due.id)),
-    )
-  );
-}
 
 /** A rework without history knows only of the late fees of upcoming dues. */
 async function countInBegunDues({ db, today }: Change, students: StudentRow[]): Promise<void> {
@@ -60,28 +40,21 @@ export async function changeUpcoming(
   studentIds: readonly string[],
   edit?: LedgerEdit,
 ): Promise<void> {
-  const { db, today } = change;
+  const { today } = change;
   const plans = await loadPlanBook(change);
   const refunds = await change.from('refunds').select('studentId').execute();
   const refunded = new Set(refunds.map(({ studentId }) => studentId));
   for (const ids of chunk(studentIds, STUDENTS_AT_ONCE)) {
     const [plain, others] = partition(
       await change.findAll('students', ids),
-      ({ id, credit, nextRaiseOn, nextLateFeeOn }) =>
-        credit === 0 &&
-        !refunded.has(id) &&
-        [nextRaiseOn, nextLateFeeOn].every((day) => day === null || day > today),
+      ({ id, nextRaiseOn }) => !refunded.has(id) && (nextRaiseOn === null || nextRaiseOn > today),
     );
-    const schedules = await loadSchedules(db, plain, lastDay(monthOf(today)));
-    const [done, unsure] = partition(
-      schedules.map((stored) => rework(change, plans, stored, edit)),
-      (tried) => leavesHistoryAlone(tried, today),
-    );
+    const { done, toReplay } = await reworkWithoutHistory(change, plans, plain, edit);
     await countInBegunDues(
       change,
       done.map(({ after }) => after.student),
     );
     await commitReworks(change, plans, done);
-    await changeLedgers(change, [...others, ...unsure.map(({ before }) => before.student)], edit);
+    await changeLedgers(change, [...others, ...toReplay], edit);
   }
 }
