@@ -48,7 +48,7 @@ export async function buildApp(
     (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
   );
 
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   // Sign-in is by bearer token, never by cookie, so any origin may ask.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

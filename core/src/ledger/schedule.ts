@@ -19,7 +19,9 @@ export function planOf(plans: PlanBook, fee: Pick<Fee, 'feePlanId'>): PlanTerms 
   return plan;
 }
 
-const leadDay = (month: Month): Day => addDays(firstDay(month), -LEAD_DAYS);
+const leadDays: Partial<Record<Month, Day>> = {};
+/** A night asks this of the same few months for every student. */
+const leadDay = (month: Month): Day => (leadDays[month] ??= addDays(firstDay(month), -LEAD_DAYS));
 
 /** Saving raises what has begun, or a near first period. The rest wait for a night. */
 function raiseDay(fee: Fee, plan: PlanTerms, month: Month): Day {

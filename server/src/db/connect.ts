@@ -1,4 +1,3 @@
-import { compileFunction } from 'node:vm';
 import Database from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -9,36 +8,10 @@ import {
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
-import { identity, once } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Db, Tables } from './schema';
-
-type Values = readonly unknown[];
-
-/** SQLite has no arrays, so a list is bound as JSON. */
-const withListsAsJson = (values: Values): Values =>
-  values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
-
-/** An object literal makes rows several times faster than the driver, which sets each field from C++. */
-function rowMaker(statement: Database.Statement): (values: unknown) => object {
-  const fields = statement.columns().map(({ name }, at) => `${JSON.stringify(name)}: row[${at}]`);
-  return compileFunction(`return { ${fields.join()} };`, ['row']) as (values: unknown) => object;
-}
-
-function adapted(statement: Database.Statement): SqliteStatement {
-  const bindable: (values: Values) => Values = statement.source.includes('json_each')
-    ? withListsAsJson
-    : identity;
-  const toRow = once(() => rowMaker(statement));
-  return {
-    reader: statement.reader,
-    all: (parameters) => statement.raw(true).all(bindable(parameters)).map(toRow()),
-    iterate: (parameters) => statement.raw(false).iterate(bindable(parameters)),
-    // The driver reads arguments faster than an array, which tells in a many-row insert.
-    run: (parameters) => statement.run(...bindable(parameters)),
-  };
-}
+import { adapted } from './sqliteStatement';
 
 const PAUSE_MS = 1000;
 

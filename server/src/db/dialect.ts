@@ -8,7 +8,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import { times } from 'lodash-es';
+import { constant, times } from 'lodash-es';
 import type { Db } from './schema';
 
 export function isSqlite<Schema>(db: Kysely<Schema>): boolean {
@@ -87,13 +87,18 @@ export function isAmong(
     : sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 }
 
-/** `(?, ?), (?, ?)`: the parameters of so many rows. */
-export function placeholders(db: Db, rows: number, columns: number): string {
-  if (isSqlite(db)) return `,(?${',?'.repeat(columns - 1)})`.repeat(rows).slice(1);
-  const row = (at: number): string =>
-    times(columns, (column) => `$${at * columns + column + 1}`).join();
-  return times(rows, (at) => `(${row(at)})`).join();
+/** The `values` of a many-row insert. Each row has the shared values, bound once, and then its own. */
+export function placeholders(db: Db, rows: number, shared: number, own: number): string {
+  const row = isSqlite(db)
+    ? constant([...times(shared, (at) => `@${at}`), ...times(own, () => '?')].join())
+    : (index: number) =>
+        times(shared + own, (at) => `$${1 + at + (at < shared ? 0 : index * own)}`).join();
+  return times(rows, (index) => `(${row(index)})`).join();
 }
+
+/** The parameters that go with `placeholders`. */
+export const parametersOf = (db: Db, shared: unknown[], own: unknown[]): unknown[] =>
+  isSqlite(db) ? [...own, { ...shared }] : [...shared, ...own];
 
 /** A plain substring test: `%` and `_` in what the user typed are just characters. */
 export function contains(db: Db, column: string, part: string): Expression<SqlBool> {

@@ -1,6 +1,6 @@
 import { CompiledQuery } from 'kysely';
-import { chunk, memoize, zipObject } from 'lodash-es';
-import { isAmong, placeholders } from './dialect';
+import { chunk, memoize, partition, zipObject } from 'lodash-es';
+import { isAmong, parametersOf, placeholders } from './dialect';
 import { prepared, type Slot } from './prepared';
 import type { Db, RecordTable, Tables } from './schema';
 
@@ -37,14 +37,24 @@ export async function insertRows<Name extends keyof Tables>(
   table: Name,
   rows: readonly Tables[Name][],
 ): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]);
-  const head = `insert into "${table}" ("${columns.join('", "')}") values `;
-  const statement = memoize((count: number) => head + placeholders(db, count, columns.length));
-  for (const some of chunk(rows as unknown as AnyRow[], ROWS_PER_INSERT)) {
-    const values: unknown[] = [];
-    for (const row of some) for (const column of columns) values.push(row[column]);
-    await db.executeQuery(CompiledQuery.raw(statement(some.length), values));
+  const all = rows as unknown as AnyRow[];
+  const [first] = all;
+  if (!first) return;
+  // In a long insert most columns hold one value, and binding is a third of the work.
+  const [shared, own] = partition(
+    Object.keys(first),
+    (column) => all.length >= ROWS_PER_INSERT && all.every((row) => row[column] === first[column]),
+  );
+  const head = `insert into "${table}" ("${[...shared, ...own].join('", "')}") values `;
+  const statement = memoize(
+    (count: number) => head + placeholders(db, count, shared.length, own.length),
+  );
+  const sharedValues = shared.map((column) => first[column]);
+  for (const some of chunk(all, ROWS_PER_INSERT)) {
+    const ownValues: unknown[] = [];
+    for (const row of some) for (const column of own) ownValues.push(row[column]);
+    const parameters = parametersOf(db, sharedValues, ownValues);
+    await db.executeQuery(CompiledQuery.raw(statement(some.length), parameters));
   }
 }
 

@@ -10,11 +10,9 @@ import { feeNamesOf } from './names';
 const standingDuesOf = prepared((db, studentId: Slot) =>
   db
     .selectFrom('dues')
-    .select([...DUE_VIEW_COLUMNS, 'feeId'])
+    .select([...DUE_VIEW_COLUMNS, 'feeId', 'seq'])
     .where('studentId', '=', studentId)
-    .where('withdrawnOn', 'is', null)
-    .orderBy('dueDate')
-    .orderBy('seq'),
+    .where('withdrawnOn', 'is', null),
 );
 
 export async function describeDues(
@@ -25,7 +23,9 @@ export async function describeDues(
   const { db, today } = scope;
   const student = await scope.find('students', studentId);
   const feeNames = await feeNamesOf(db, studentId);
-  const dues = (await standingDuesOf(db, studentId)).map((due): NamedDue =>
+  const rows = await standingDuesOf(db, studentId);
+  rows.sort((a, b) => (a.dueDate === b.dueDate ? a.seq - b.seq : a.dueDate < b.dueDate ? -1 : 1));
+  const dues = rows.map((due): NamedDue =>
     Object.assign(dueView(due, today), { feeName: feeNames.get(due.feeId) ?? null }),
   );
   if (student.credit > 0) dues.push({ ...creditView(student, today), feeName: null });

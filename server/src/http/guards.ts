@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { tooMany } from './errors';
 
-export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+/** Fastify's own plugin for these would work the policy out again for every request. */
+export function addSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // A file that the user picked is read back through one of these.
@@ -15,6 +16,9 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 /** Counts by address, in this server's memory, before a request costs any query. */

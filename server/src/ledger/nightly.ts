@@ -14,7 +14,7 @@ import { loadLedgers } from './load';
 import { reworkWithoutHistory } from './withoutHistory';
 
 // Sized so that one transaction holds up a request for a few hundredths of a second at most.
-const RAISES_AT_ONCE = 250;
+const RAISES_AT_ONCE = 400;
 const REPLAYS_AT_ONCE = 20;
 const RETRY_MS = 5 * MINUTE_MS;
 
@@ -78,12 +78,14 @@ async function runNight(services: Services, instituteId: string, timeZone: strin
     raiseSome,
   );
   await inSteps(toReplay, REPLAYS_AT_ONCE, replaySome);
-  await db
-    .updateTable('institutes')
-    .set({ nextNightAt: nextMidnight(startedAt, timeZone) })
-    .where('id', '=', instituteId)
-    .where('timeZone', '=', timeZone)
-    .execute();
+  await withoutWaitingForDisk(db, (connection) =>
+    connection
+      .updateTable('institutes')
+      .set({ nextNightAt: nextMidnight(startedAt, timeZone) })
+      .where('id', '=', instituteId)
+      .where('timeZone', '=', timeZone)
+      .execute(),
+  );
 }
 
 /** Read again under the lock: since they were listed, another server may have done them. */

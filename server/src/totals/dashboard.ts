@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Dashboard } from '@fees/core/api/totals';
 import {
   addMonths,
@@ -10,6 +10,7 @@ import {
   monthOf,
   type Month,
 } from '@fees/core/calendar';
+import { prepared, type Slot } from '../db/prepared';
 import type { Scope } from '../institutes/scope';
 import { collectedByMethod, collectedIn, refundedIn } from './collected';
 import { datedIn, filteredDues, tallyDues, UNSETTLED } from './dueFilter';
@@ -56,17 +57,15 @@ function spanToCompare(scope: Scope, month: Month): Span {
   return [firstDay(before), earlier(dayIn(before, dayNumber(scope.today)), lastDay(before))];
 }
 
-async function hasAny(scope: Scope, table: 'batches' | 'feePlans' | 'students'): Promise<boolean> {
-  return (
-    (
-      await scope
-        .from(table)
-        .select(sql`1`.as('one'))
-        .limit(1)
-        .execute()
-    ).length > 0
-  );
-}
+const setupOf = prepared((db, instituteId: Slot) => {
+  const hasAny = (table: 'batches' | 'feePlans' | 'students'): RawBuilder<SqlBool> =>
+    sql`exists (select 1 from ${sql.table(table)} where "instituteId" = ${instituteId})`;
+  return db.selectNoFrom([
+    hasAny('batches').as('hasBatch'),
+    hasAny('feePlans').as('hasPlan'),
+    hasAny('students').as('hasStudent'),
+  ]);
+});
 
 export async function dashboardOf(scope: Scope, month: Month): Promise<Dashboard> {
   const { today } = scope;
@@ -81,6 +80,7 @@ export async function dashboardOf(scope: Scope, month: Month): Promise<Dashboard
       sumWhere(UNSETTLED, datedIn(monthOf(today))).as('thisMonth'),
     ])
     .executeTakeFirstOrThrow();
+  const [setup] = await setupOf(scope.db, scope.institute.id);
   return {
     month,
     today,
@@ -107,9 +107,9 @@ export async function dashboardOf(scope: Scope, month: Month): Promise<Dashboard
     takingsToday: await collectedByMethod(scope, [today, today]),
     refundedToday: await refundedIn(scope, [today, today]),
     setup: {
-      hasBatch: await hasAny(scope, 'batches'),
-      hasPlan: await hasAny(scope, 'feePlans'),
-      hasStudent: await hasAny(scope, 'students'),
+      hasBatch: !!setup?.hasBatch,
+      hasPlan: !!setup?.hasPlan,
+      hasStudent: !!setup?.hasStudent,
     },
   };
 }

@@ -7,13 +7,13 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { DueFilter, DueFilterName } from '@fees/core/api/dueList';
-import { addDays, monthOf, type Day, type Month } from '@fees/core/calendar';
+import { addDays, lastDay, monthOf, type Day, type Month } from '@fees/core/calendar';
 import type { Money } from '@fees/core/money';
 import { contains } from '../db/dialect';
 import type { Tables } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
-import { spanOf, tally, within, type Tally } from './sums';
+import { LAST_DAY_EVER, spanOf, tally, within, type Tally } from './sums';
 
 export type DuesQuery = SelectQueryBuilder<Tables, 'dues', object>;
 type Condition = RawBuilder<SqlBool>;
@@ -29,10 +29,9 @@ const isLate = (today: Day): Condition => sql`${PAY_BY} < ${today}`;
 
 /** The running month also takes in last month's joiner, who may still have days left to pay. */
 function isAwaited(today: Day, month: Month = monthOf(today)): Condition {
-  // By month, since a bound on the date itself would have SQLite walk every earlier due.
-  const begun = sql`substr(${DUE_DATE}, 1, 7) <= ${month}`;
-  const dated = month === monthOf(today) ? begun : datedIn(month);
-  return sql`${PAY_BY} >= ${today} and ${dated}`;
+  const dated = month === monthOf(today) ? sql`${DUE_DATE} <= ${lastDay(month)}` : datedIn(month);
+  // Bounded on both sides, or SQLite would walk every earlier due by its date.
+  return sql`${within(PAY_BY, [today, LAST_DAY_EVER])} and ${dated}`;
 }
 
 function conditionOf(name: DueFilterName, today: Day, month: Month | undefined): Condition {

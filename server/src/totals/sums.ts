@@ -12,6 +12,7 @@ import type { Money } from '@fees/core/money';
 export type Span = readonly [from: Day, to: Day];
 
 export const FIRST_DAY_EVER = '0000-01-01';
+export const LAST_DAY_EVER = '9999-12-31';
 
 export const spanOf = (month: Month): Span => [firstDay(month), lastDay(month)];
 

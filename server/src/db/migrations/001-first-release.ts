@@ -160,6 +160,7 @@ create table students (
   createdAt text not null
 );
 create index students_by_name on students (instituteId, status, sortName, id);
+create index students_to_search on students (instituteId, searchText, id);
 create index students_by_phone on students (instituteId, payerPhone);
 
 create table batchStudents (
