@@ -43,9 +43,12 @@ function buildServer() {
     const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
     await esbuild.build({
       absWorkingDir: ROOT,
-      entryPoints: ['server/src/cli.ts'],
-      outfile: 'dist/cli.js',
+      entryPoints: { cli: 'server/src/cli.ts', demo: 'server/src/demo/main.ts' },
+      outdir: 'dist',
       bundle: true,
+      // Node keeps the whole text in memory. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 200,
       platform: 'node',
       target: 'node20',
       format: 'esm',
@@ -55,8 +58,6 @@ function buildServer() {
         js: [
           "import { createRequire as bundleRequire } from 'node:module';",
           'const require = bundleRequire(import.meta.url);',
-          // The OpenAPI page looks for its files in `../static`, which this makes `dist/static`.
-          "const __dirname = import.meta.dirname + '/lib';",
         ].join('\n'),
       },
     });
@@ -97,15 +98,15 @@ function compressWeb() {
 
 /**
  * Installs and builds whatever is missing or out of date; ends the process if it cannot.
- * @param {{ server?: boolean, web?: false | 'plain' | 'compressed', sqlite?: boolean }} wanted
+ * @param {{ web?: false | 'plain' | 'compressed', sqlite?: boolean }} wanted
  * @returns {Promise<void>}
  */
-export async function build({ server = true, web = false, sqlite = true }) {
+export async function build({ web = false, sqlite = true }) {
   try {
     await install();
     await Promise.all([
       sqlite && setUpSqlite(),
-      server && buildServer(),
+      buildServer(),
       web && exportWeb().then(() => web === 'compressed' && compressWeb()),
     ]);
   } catch (error) {

@@ -16,7 +16,7 @@ const url = `http://${host}:${port}`;
 console.log(`The phone app will use the demo server at ${url}. Set HOST to use another address.`);
 
 const children = [
-  launch(['node', 'dist/cli.js', 'demo'], {
+  launch(['node', 'dist/demo.js'], {
     env: { HOST: host, PORT: port, WEB_DIR: '' },
     stdio: ['ignore', 'ignore', 'inherit'],
   }),

@@ -7,6 +7,7 @@ import { ROOT } from './shell.js';
 
 /** The built product, which `npm start` and the test commands keep up to date. */
 export const BUILT_CLI = [process.execPath, join(ROOT, 'dist/cli.js')];
+const BUILT_DEMO = [process.execPath, join(ROOT, 'dist/demo.js')];
 
 /** The product, unable to grow a file past so many 512-byte blocks: a full disk without a mount. */
 export function withFileSizeLimit(blocks: number): string[] {
@@ -36,7 +37,7 @@ export async function startServer(
 ): Promise<ServerProcess> {
   const port = env.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
-  const [program = '', ...args] = [...cli, command];
+  const [program = '', ...args] = command === 'demo' ? BUILT_DEMO : [...cli, command];
   const child = spawn(program, args, { cwd, env: { PATH: process.env.PATH, PORT: port, ...env } });
   const closed = once(child, 'close');
   let output = '';

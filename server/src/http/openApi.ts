@@ -1,8 +1,13 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
+
+/** Where the build copies the page's files, beside the bundled server. */
+const BUNDLED_FILES = join(import.meta.dirname, 'static');
 
 /** The page at `/api/docs`, and its document at `/api/docs/json`. Call before adding routes. */
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
@@ -24,6 +29,7 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   });
   await app.register(swaggerUi, {
     routePrefix: '/api/docs',
+    baseDir: existsSync(BUNDLED_FILES) ? BUNDLED_FILES : undefined,
     logo: { type: 'image/svg+xml', content: '<svg xmlns="http://www.w3.org/2000/svg"/>' },
     uiConfig: { layout: 'BaseLayout' },
   });

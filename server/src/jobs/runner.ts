@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { later, type Instant } from '@fees/core/calendar';
-import type { TestClock } from '../clock';
+import type { Instant } from '@fees/core/calendar';
 import type { Services } from '../services';
 
 /** A job keeps its times in the database and is safe to run twice, late, or on two servers. */
@@ -46,26 +45,4 @@ export function startJobs(services: Services, jobs: readonly Job[]): () => Promi
     stopping.abort();
     await Promise.all(loops);
   };
-}
-
-const MOST_RUNS_AT_ONE_TIME = 100;
-
-/** Moves a test clock to `target`, running every job on the way at its own time. */
-export async function advanceClock(
-  services: Services,
-  clock: TestClock,
-  jobs: readonly Job[],
-  target: Instant,
-): Promise<void> {
-  for (let runs = 0; ; runs++) {
-    const times = await Promise.all(jobs.map((job) => job.nextAt(services)));
-    const [next] = times.filter((at) => at !== null).sort();
-    if (next === undefined || next > target) break;
-    if (next > clock.now()) runs = 0;
-    if (runs > MOST_RUNS_AT_ONE_TIME)
-      throw new Error(`The job ${jobs[times.indexOf(next)]?.name} never finishes.`);
-    clock.hold(later(next, clock.now()));
-    await runDueJobs(services, jobs);
-  }
-  clock.hold(target);
 }

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { systemClock } from '../clock';
 import type { Config } from '../config';
-import { realServices, serve, serveDemo } from '../serve';
+import { realServices, serve } from '../serve';
 import type { Services } from '../services';
 import { listInstitutes, resetPassword, setApproval, setTier } from './accounts';
 import { backUp } from './backups';
@@ -43,23 +43,18 @@ function refusePostgres(config: Config, instead: string): void {
   if (config.DATABASE_URL) throw new Error(`This is for SQLite. With DATABASE_URL, ${instead}.`);
 }
 
-const withWeb = ({ config, flag: apiOnly }: Invocation): Config =>
-  apiOnly ? { ...config, WEB_DIR: undefined } : config;
+export const serving = (summary: string, start: typeof serve): Command => ({
+  summary,
+  flag: 'api-only',
+  run: ({ config, log, flag: apiOnly }) =>
+    start(apiOnly ? { ...config, WEB_DIR: undefined } : config, log),
+});
 
 const RESTORED = 'Reminders whose time has passed were cancelled, and receipts start a new series.';
 
 export const COMMANDS = new Map<string, Command>(
   Object.entries({
-    serve: {
-      summary: 'Run the server. This is the default.',
-      flag: 'api-only',
-      run: (invocation) => serve(withWeb(invocation), invocation.log),
-    },
-    demo: {
-      summary: 'Run it on sample data in memory.',
-      flag: 'api-only',
-      run: (invocation) => serveDemo(withWeb(invocation), invocation.log),
-    },
+    serve: serving('Run the server. This is the default.', serve),
     backup: {
       summary: 'Back up the SQLite database now, and print where to.',
       async run({ config, log, print }) {
