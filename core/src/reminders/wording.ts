@@ -100,8 +100,19 @@ function listOf(items: string[], language: Language): string {
 export interface QuotedDue {
   studentName: string;
   periodLabel: string;
+  /** Given when the student has several fees. */
+  feeName?: string;
   unsettled: Money;
   payBy: Day;
+}
+
+/** A text about just one of a student's fees names it: the payer may have paid the other. */
+function periodsOf(dues: readonly QuotedDue[], language: Language): string {
+  const labels = dues.map((due) => inLanguage(due.periodLabel, language));
+  const periods = listOf(labels, language);
+  const [feeName, ...otherFees] = new Set(dues.map((due) => due.feeName));
+  // A hyphen, as the app's middle dot is outside the SMS alphabet and would cost a second part.
+  return feeName && otherFees.length === 0 ? `${periods} - ${feeName}` : periods;
 }
 
 export interface TextFacts {
@@ -132,10 +143,7 @@ export function prepareText(facts: TextFacts): {
       dues.map((due) => due.studentName),
       language,
     ),
-    period: listOf(
-      dues.map((due) => inLanguage(due.periodLabel, language)),
-      language,
-    ),
+    period: periodsOf(dues, language),
     amount: formatMoney(amount, institute.currency, facts.channel === 'sms' ? 'plain' : 'symbol'),
     date: inLanguage(formatShortDay(date), language),
     upi: institute.upiId,

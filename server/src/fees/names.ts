@@ -1,38 +1,68 @@
+import { groupBy, uniq } from 'lodash-es';
 import type { Due } from '@fees/core/ledger/types';
+import { isAmong } from '../db/dialect';
 import { prepared, type Slot } from '../db/prepared';
 import type { Db } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import type { StoredLedger } from '../ledger/load';
 
-const feesOf = prepared((db, studentId: Slot) =>
+/** By fee id. A charge, whose fee is null, has no name. */
+export type FeeNames = Map<string | null, string>;
+type Labelled = Pick<Due, 'feeId' | 'periodLabel'>;
+
+interface NamedFee {
+  id: string;
+  planName: string;
+  batchName: string | null;
+}
+
+const feesOf = prepared((db, studentIds: Slot<string[]>) =>
   db
     .selectFrom('fees')
     .innerJoin('feePlans', 'feePlans.id', 'fees.feePlanId')
     .leftJoin('batches', 'batches.id', 'fees.batchId')
-    .select(['fees.id', 'feePlans.name', 'batches.name as batchName'])
-    .where('fees.studentId', '=', studentId),
+    .select(['fees.id', 'fees.studentId', 'feePlans.name as planName', 'batches.name as batchName'])
+    .where(isAmong(db, 'fees.studentId', studentIds)),
 );
 
-/** A student's fees by id: the plan's name, and the batch where it helps to tell them apart. */
-export async function feeNamesOf(db: Db, studentId: string): Promise<Map<string | null, string>> {
-  const fees = await feesOf(db, studentId);
-  return new Map(
-    fees.map(({ id, name, batchName }) => {
-      const needsBatch = fees.length > 1 && batchName && !name.includes(batchName);
-      return [id, needsBatch ? `${name} (${batchName})` : name];
-    }),
-  );
+/** Two fees may share a plan, so the batch is named too, unless one name holds the other. */
+function fullName({ planName, batchName }: NamedFee): string {
+  if (!batchName || planName.includes(batchName)) return planName;
+  return batchName.includes(planName) ? batchName : `${planName} (${batchName})`;
 }
 
-/** The dues with the fee named in each label, if the student has several fees. */
+export async function feeNamesOf(db: Db, studentId: string): Promise<FeeNames> {
+  const fees = await feesOf(db, [studentId]);
+  return new Map(fees.map((fee) => [fee.id, fees.length > 1 ? fullName(fee) : fee.planName]));
+}
+
+/** Only for students with several fees, whose dues a period alone does not tell apart. */
+export async function namesOfSeveralFees(db: Db, studentIds: readonly string[]): Promise<FeeNames> {
+  const byStudent = groupBy(await feesOf(db, uniq(studentIds)), 'studentId');
+  const several = Object.values(byStudent).filter((fees) => fees.length > 1);
+  return new Map(several.flat().map((fee) => [fee.id, fullName(fee)]));
+}
+
+function relabel<Row extends Labelled>(rows: readonly Row[], names: FeeNames): Row[] {
+  return rows.map((row) => {
+    const name = names.get(row.feeId);
+    return name ? { ...row, periodLabel: `${row.periodLabel} · ${name}` } : row;
+  });
+}
+
+/** A list's rows with the fee named in the label, where the student has several fees. */
+export async function nameFees<Row extends Labelled & { studentId: string }>(
+  db: Db,
+  rows: readonly Row[],
+): Promise<Row[]> {
+  const studentIds = rows.map(({ studentId }) => studentId);
+  return relabel(rows, await namesOfSeveralFees(db, studentIds));
+}
+
+/** The same for a loaded ledger, which knows without a query that there is only one fee. */
 export async function withFeeNames(
   { db }: Scope,
   { student, fees, dues }: StoredLedger,
 ): Promise<Due[]> {
-  if (fees.length < 2) return dues;
-  const names = await feeNamesOf(db, student.id);
-  return dues.map((due) => {
-    const name = names.get(due.feeId);
-    return name ? { ...due, periodLabel: `${due.periodLabel} · ${name}` } : due;
-  });
+  return fees.length < 2 ? dues : relabel(dues, await namesOfSeveralFees(db, [student.id]));
 }

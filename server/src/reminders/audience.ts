@@ -16,6 +16,7 @@ import { isAmong } from '../db/dialect';
 import { prepared, type Slot } from '../db/prepared';
 import { rowsWith } from '../db/rows';
 import type { DueRow, InstituteRow, PayerRow, StudentRow } from '../db/schema';
+import { namesOfSeveralFees, type FeeNames } from '../fees/names';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
 import type { Services } from '../services';
@@ -103,16 +104,15 @@ export class Audience {
     private readonly scope: Scope,
     private readonly students: Record<string, StudentRow>,
     private readonly openDues: Record<string, DueRow[]>,
+    private readonly feeNames: FeeNames,
     private readonly payerOf: (phone: string) => PayerChoices,
     private readonly wordings: Record<WordingKey, string>,
   ) {}
 
   static async of(scope: Scope, studentIds: readonly string[]): Promise<Audience> {
     const students = await scope.findAll('students', uniq(studentIds));
-    const dues = await openDuesOf(
-      scope.db,
-      students.map(({ id }) => id),
-    );
+    const ids = students.map(({ id }) => id);
+    const dues = await openDuesOf(scope.db, ids);
     const payerOf = await loadPayers(
       scope,
       students.map(({ payerPhone }) => payerPhone),
@@ -121,6 +121,7 @@ export class Audience {
       scope,
       keyBy(students, 'id'),
       groupBy(dues, 'studentId'),
+      await namesOfSeveralFees(scope.db, ids),
       payerOf,
       await loadWordings(scope),
     );
@@ -158,6 +159,7 @@ export class Audience {
     const dues = students
       .flatMap(({ id, name }) => this.duesOf(id).map((due) => ({ ...due, studentName: name })))
       .filter((due) => due.payBy < on || mentions.some(({ dueId }) => dueId === due.id))
+      .map((due) => ({ ...due, feeName: this.feeNames.get(due.feeId) }))
       .sort(
         (a, b) => a.dueDate.localeCompare(b.dueDate) || a.studentName.localeCompare(b.studentName),
       );

@@ -2,6 +2,7 @@ import type { Page } from '@fees/core/api/common';
 import type { LoggedReminder, ReminderLogQuery } from '@fees/core/api/reminders';
 import { isAmong } from '../db/dialect';
 import { fetchPage } from '../db/paging';
+import { nameFees } from '../fees/names';
 import type { Scope } from '../institutes/scope';
 import { loadPayers } from './audience';
 import { hasStatus } from './queries';
@@ -14,6 +15,7 @@ export async function describeReminders(scope: Scope, ids: string[]): Promise<Lo
     .leftJoin('texts', 'texts.id', 'reminders.textId')
     .selectAll('reminders')
     .select([
+      'dues.feeId',
       'dues.periodLabel',
       'dues.unsettled',
       'students.name as studentName',
@@ -34,7 +36,7 @@ export async function describeReminders(scope: Scope, ids: string[]): Promise<Lo
     scope,
     rows.map(({ payerPhone }) => payerPhone),
   );
-  return rows
+  return (await nameFees(scope.db, rows))
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((row) => ({
       ...row,
