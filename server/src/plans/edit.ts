@@ -81,8 +81,9 @@ async function editTerms(change: Change, plan: FeePlan, edit: PlanEdit): Promise
     .execute();
 
   const studentIds = await studentsOn(change, plan.id);
-  if (changed.every((term) => OFFSETS.includes(term))) await replanReminders(change, studentIds);
-  else await changeUpcoming(change, studentIds);
+  if (changed.some((term) => !OFFSETS.includes(term))) await changeUpcoming(change, studentIds);
+  // Unlike the other terms, these reach the dues of months that have begun too.
+  if (changed.some((term) => OFFSETS.includes(term))) await replanReminders(change, studentIds);
   change.log({
     action: 'feePlan.updated',
     detail: `Changed the ${changed.map((term) => TERM_NAMES[term]).join(', ')} of the fee plan ${plan.name}.`,

@@ -1,7 +1,13 @@
-import { expect, it } from 'vitest';
+import fc from 'fast-check';
+import { expect, it, vi } from 'vitest';
+import { reworkWithoutHistory } from '../ledger/withoutHistory';
 import { verifyLedgers } from '../operator/verify';
 import { rupees } from '../testing/client';
-import { useTestServer } from '../testing/server';
+import { books, enrolled } from '../testing/fees';
+import { histories, playHistory } from '../testing/history';
+import { ist, useTestServer } from '../testing/server';
+
+vi.mock('../ledger/withoutHistory', { spy: true });
 
 const server = useTestServer();
 
@@ -52,3 +58,50 @@ it('moves each student once, whether or not their history is replayed', async ()
   const moves = (await owner.all('/activity')).filter(({ action }) => action === 'fee.moved');
   expect(moves).toHaveLength(5);
 });
+
+const sendTimes = () => server.gateway.sent.map(({ at }) => at);
+
+it("moves this month's reminders when their days change along with another term", async () => {
+  const { owner, plan } = await enrolled(server, {}, { dueDay: 15 });
+  await server.moveTo('2027-03-07 08:00');
+  const edit = { lateFee: rupees(50), reminderOffsets: [1], followUpOffsets: [3] };
+  await owner.patch(`/fee-plans/${plan.id}`, edit);
+  await server.moveTo('2027-03-20 08:00');
+  expect(sendTimes()).toEqual([ist('2027-03-14 09:00'), ist('2027-03-18 09:00')]);
+});
+
+it('reminds of a charge once a student with no fee is put on a plan', async () => {
+  const { owner, plan, student, fee } = await enrolled(server);
+  await owner.delete(fee);
+  await owner.post(`/students/${student.id}/charges`, books());
+  const who = { studentIds: [student.id], fromMonth: '2027-04' };
+  await owner.post(`/fee-plans/${plan.id}/students`, who);
+  await server.moveTo('2027-03-20 08:00');
+  expect(sendTimes()).toEqual([ist('2027-03-07 09:00')]);
+});
+
+/** Ids differ from run to run, so rows are told apart by their student and order. */
+async function outcomeOf(steps) {
+  await playHistory(server, steps);
+  return server.db
+    .selectFrom('dues')
+    .innerJoin('students', 'students.id', 'dues.studentId')
+    .leftJoin('reminders', 'reminders.dueId', 'dues.id')
+    .select(['name', 'credit', 'nextRaiseOn', 'nextLateFeeOn', 'seq', 'amount', 'payBy'])
+    .select(['unsettled', 'lateFeeOn', 'dayOffset', 'reminders.status', 'reason', 'sendAt'])
+    .orderBy('name')
+    .orderBy('seq')
+    .orderBy('dayOffset')
+    .execute();
+}
+
+it.each(fc.sample(histories, { seed: 2, numRuns: 3 }).map((steps) => [steps]))(
+  'leaves the dues and reminders that replaying everyone would, in random history %#',
+  async (steps) => {
+    const byShortcut = await outcomeOf(steps);
+    await reworkWithoutHistory.withImplementation(
+      async (_scope, _plans, students) => ({ done: [], toReplay: students }),
+      async () => expect(byShortcut).toEqual(await outcomeOf(steps)),
+    );
+  },
+);

@@ -8,6 +8,7 @@ import type { StudentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
 import { changeLedgers, commitReworks, type LedgerEdit } from '../ledger/change';
 import { IS_OPEN } from '../ledger/queries';
+import { replanReminders } from '../ledger/reminders';
 import { reworkWithoutHistory } from '../ledger/withoutHistory';
 import { loadPlanBook } from './book';
 
@@ -55,6 +56,12 @@ export async function changeUpcoming(
       done.map(({ after }) => after.student),
     );
     await commitReworks(change, plans, done);
+    // A first fee lends its reminder days to the student's charges, of any month.
+    const hadNoFee = done.filter(({ before }) => before.fees.length === 0);
+    await replanReminders(
+      change,
+      hadNoFee.map(({ before }) => before.student.id),
+    );
     await changeLedgers(change, [...others, ...toReplay], edit);
   }
 }

@@ -172,6 +172,7 @@ export async function playHistory(server, steps, { outage = false } = {}) {
           dueDay: 1 + (n % 28),
           graceDays: pick([0, 3, 45], n),
           breakMonths: who % plans.length === 2 ? [1 + (n % 12)] : [],
+          followUpOffsets: pick([[], [3], [2, 10], [20]], n >> 2),
         }),
       move: () =>
         attempt('POST', `/fee-plans/${pick(plans, n).id}/students`, {
