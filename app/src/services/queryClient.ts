@@ -32,8 +32,12 @@ focusManager.setEventListener((setFocused) => {
 /** Spread into a query's options to keep its answer on the device, for use offline. */
 export const KEPT_ON_DEVICE = { meta: { persist: true }, gcTime: Infinity } as const;
 
-export const refreshInstitute = (instituteId: string): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: instituteKey(instituteId) });
+export function refreshInstitute(instituteId: string): Promise<void> {
+  const itsQueries = { queryKey: instituteKey(instituteId) };
+  // An answer that is still on its way may be from before the change, and would pass for current.
+  void queryClient.cancelQueries(itsQueries);
+  return queryClient.invalidateQueries(itsQueries);
+}
 
 /** Lets the new screen's own requests go first. */
 const AFTER_MOVE_MS = 500;
