@@ -2,7 +2,7 @@ import type { Roster, RosterEntry } from '@fees/core/api/students';
 import type { Api } from './http';
 
 const digestsOf = (roster?: Roster): string | undefined =>
-  roster?.parts?.map(({ digest }) => digest).join('.');
+  roster?.parts.map(({ digest }) => digest).join('.');
 
 /** The whole roster, of which the server sends only the parts that differ from `held`. */
 export async function readRoster(api: Api, held?: Roster): Promise<Roster> {

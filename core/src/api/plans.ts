@@ -17,6 +17,9 @@ function distinctNumbers(
 
 export const MAX_INSTALMENTS = 12;
 
+/** The reminder days that a new plan starts with. */
+export const USUAL_REMINDERS = { reminderOffsets: [3, 0], followUpOffsets: [3, 10] };
+
 const instalment = z.object({
   monthOffset: wholeNumber(0, 60, 'The months after the start'),
   amount: positiveAmount,

@@ -1,15 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { PLACEHOLDERS, STAGES, WORDING_KEYS } from '@fees/core/reminders/wording';
 import { placeholdersIn, stringsIn } from './fields';
 
-const STAGES = ['before', 'today', 'overdue'];
 const ENGLISH_KEYS = STAGES.map((stage) => `${stage}.en`);
-const TEMPLATE_KEYS = [...ENGLISH_KEYS, ...STAGES.map((stage) => `${stage}.hi`), 'code'];
-const REMINDER_VARIABLES = ['sender', 'payer', 'students', 'period', 'amount', 'date', 'upi'];
+const TEMPLATE_KEYS = [...WORDING_KEYS, 'code'];
 const FIELD_PLACEHOLDERS = [
   ...['to', 'toDigits', 'body', 'messageId', 'templateId', 'language', 'reportUrl'],
   ...['code', 'name', 'value'],
-  ...REMINDER_VARIABLES,
+  ...PLACEHOLDERS,
 ];
 
 function onlyPlaceholders(allowed: string[]): (value: unknown, context: z.RefinementCtx) => void {
@@ -52,7 +51,7 @@ const templates = z
       const refuse = (message: string): void =>
         context.addIssue({ code: 'custom', path: [key], message });
       const used = placeholdersIn(template.wording);
-      const allowed = key === 'code' ? ['code'] : REMINDER_VARIABLES;
+      const allowed: readonly string[] = key === 'code' ? ['code'] : PLACEHOLDERS;
       for (const name of used)
         if (!allowed.includes(name)) refuse(`{${name}} is not a placeholder here`);
       if (key === 'code' && !used.includes('code')) refuse('must hold {code}');

@@ -1,6 +1,6 @@
 import { groupBy, mapValues, uniqBy } from 'lodash-es';
 import type { ImportChoices } from '@fees/core/api/imports';
-import { termsOf, type FeePlan, type NewFeePlan } from '@fees/core/api/plans';
+import { termsOf, USUAL_REMINDERS, type FeePlan, type NewFeePlan } from '@fees/core/api/plans';
 import { newId } from '@fees/core/ids';
 import type { Money } from '@fees/core/money';
 import type { BatchRow } from '../db/schema';
@@ -174,8 +174,7 @@ export class Catalogue {
       frequency: 'monthly',
       dueDay: this.choices.dueDay,
       lateFee: 0,
-      reminderOffsets: [3, 0],
-      followUpOffsets: [3, 10],
+      ...USUAL_REMINDERS,
     };
     const plan = { ...termsOf(fields), id, name, amount, prices: [], retired: false };
     this.newPlans.push(fields);

@@ -3,22 +3,15 @@ import type { Page, PageQuery } from '@fees/core/api/common';
 import type { Student, StudentFilter } from '@fees/core/api/students';
 import { lastDay, monthOf } from '@fees/core/calendar';
 import type { FeeStatus } from '@fees/core/ledger/status';
-import { searchTerms } from '@fees/core/search';
-import { contains } from '../db/dialect';
 import { fetchPage } from '../db/paging';
 import type { Tables } from '../db/schema';
 import { forbidden } from '../http/errors';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
+import { matchesSearch } from './search';
 import { describeStudents } from './views';
 
 const eb = expressionBuilder<Tables, 'students'>();
-
-function matching({ db }: Scope, search: string): Expression<SqlBool> {
-  const { words, digits } = searchTerms(search);
-  const allWords = eb.and(words.map((word) => contains(db, 'searchText', word)));
-  return digits ? eb.or([contains(db, 'searchText', digits), allWords]) : allWords;
-}
 
 /** `standingOf` as a condition: a student takes the most pressing status among their open dues. */
 function standingIs({ db, today }: Scope, feeStatus: FeeStatus): Expression<SqlBool> {
@@ -46,7 +39,7 @@ export async function listStudents(
   if (feeStatus && !scope.can('payments'))
     throw forbidden('Filtering by fee status needs the payments permission.');
   let query = scope.from('students').selectAll().where('status', '=', status);
-  if (search) query = query.where(matching(scope, search));
+  if (search) query = query.where(matchesSearch(scope.db, search));
   if (batchId) {
     await scope.find('batches', batchId);
     const members = scope.from('batchStudents').select('studentId').where('batchId', '=', batchId);

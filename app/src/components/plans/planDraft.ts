@@ -1,4 +1,4 @@
-import type { newFeePlan } from '@fees/core/api/plans';
+import { USUAL_REMINDERS, type newFeePlan } from '@fees/core/api/plans';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -11,6 +11,5 @@ export const BLANK_PLAN: DefaultValues<PlanDraft> = {
   graceDays: 0,
   breakMonths: [],
   instalments: [],
-  reminderOffsets: [3, 0],
-  followUpOffsets: [3, 10],
+  ...USUAL_REMINDERS,
 };

@@ -10,7 +10,9 @@ test('the rest are marked present, and a mark already saved is not sent again', 
     params: { batchId: 'b1' },
     routes: {
       'GET I/batches': page([{ id: 'b1', name: 'Class 10' }]),
-      'GET I/roster': page(['Asha', 'Ravi', 'Zoya'].map(pupil)),
+      'GET I/roster': page(['Asha', 'Ravi', 'Zoya'].map(pupil), {
+        parts: [{ digest: 'all', size: 3 }],
+      }),
       'GET I/batches/:id/attendance': { marks: [{ studentId: 'Zoya', mark: 'late' }] },
       'PUT I/batches/:id/attendance': ({ body }) => body,
     },

@@ -32,7 +32,7 @@ const batch = {
 };
 const routes = {
   'GET I/students': page([{ ...student, balance: 150_000, feeStatus: 'pending' }]),
-  'GET I/roster': page([student]),
+  'GET I/roster': page([student], { parts: [{ digest: 'all', size: 1 }] }),
   'GET I/students/:id': student,
   'GET I/students/:id/attendance': {
     percent: 75,
