@@ -3,7 +3,6 @@ import type { TextStyle } from 'react-native';
 export const colors = {
   primary: '#2D0A7D',
   violet: '#5B21B6',
-  pink: '#EC4899',
   amber: '#F59E0B',
   page: '#F8FAFC',
   card: '#FFFFFF',

@@ -1,17 +1,17 @@
 import type { NewPayment } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
 import { nextSeq } from '@fees/core/ledger/entries';
-import { updateRows } from '../db/rows';
 import type { PaymentRow } from '../db/schema';
 import { forbidden } from '../http/errors';
 import type { Change } from '../institutes/change';
+import { updateInstitute } from '../institutes/update';
 import { changeLedger } from '../ledger/change';
 import type { StudentLedger } from '../ledger/load';
 import { dueIn, refuseFuture } from './checks';
 
-async function takeReceiptNumber({ db, institute }: Change): Promise<string> {
-  institute.lastReceipt += 1;
-  await updateRows(db, 'institutes', [institute.id], { lastReceipt: institute.lastReceipt });
+async function takeReceiptNumber(change: Change): Promise<string> {
+  const { institute } = change;
+  await updateInstitute(change, { lastReceipt: institute.lastReceipt + 1 });
   return `${institute.receiptSeries}${institute.lastReceipt}`;
 }
 

@@ -86,7 +86,6 @@ export const account = {
     institute: 'Institute',
     reminders: 'Reminders',
     channel: 'Channel',
-    channels: { whatsapp: 'WhatsApp', sms: 'SMS' },
     sendTime: 'Send time',
     wording: 'Reminder settings',
     wordingHint: 'Wording, UPI id and pause',

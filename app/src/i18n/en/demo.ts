@@ -12,5 +12,4 @@ export const demo = {
   newest: 'The newest {{shown}} of {{count}}',
   nothingSent: 'Nothing sent yet',
   nothingSentHint: 'Move the clock past a reminder, and its text shows here.',
-  channels: { whatsapp: 'WhatsApp', sms: 'SMS' },
 } as const;

@@ -47,7 +47,7 @@ function InstituteSettings({ institute }: { institute: Institute }): ReactElemen
           tone="success"
           options={CHANNELS.map((value) => ({
             value,
-            label: t(`account.settings.channels.${value}`),
+            label: t(`reminders.channels.${value}`),
           }))}
           value={institute.reminderChannel}
           onChange={(reminderChannel) => save({ reminderChannel })}

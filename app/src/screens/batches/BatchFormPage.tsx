@@ -86,7 +86,7 @@ function BatchEditor({ batch }: { batch?: Batch }): ReactElement {
 }
 
 export function BatchFormPage(): ReactElement {
-  const { batchId } = useParams('BatchForm') ?? {};
+  const { batchId } = useParams('BatchForm');
   if (!batchId) return <BatchEditor />;
   return <WithBatch batchId={batchId}>{(batch) => <BatchEditor batch={batch} />}</WithBatch>;
 }

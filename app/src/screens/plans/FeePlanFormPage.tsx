@@ -40,7 +40,7 @@ function PlanEditor({ title, saved, original }: Props): ReactElement {
 
 export function FeePlanFormPage(): ReactElement {
   const { t } = useTranslation();
-  const { planId, copyOf } = useParams('FeePlanForm') ?? {};
+  const { planId, copyOf } = useParams('FeePlanForm');
   const sourceId = planId ?? copyOf;
   const source = useFeePlan(sourceId ?? '', Boolean(sourceId));
   const title = t(planId ? 'plans.form.edit' : 'plans.create');

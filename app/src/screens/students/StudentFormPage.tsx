@@ -130,6 +130,6 @@ function EditStudent({ studentId }: { studentId: string }): ReactElement {
 }
 
 export function StudentFormPage(): ReactElement {
-  const { studentId, batchId } = useParams('StudentForm') ?? {};
+  const { studentId, batchId } = useParams('StudentForm');
   return studentId ? <EditStudent studentId={studentId} /> : <NewStudent batchId={batchId} />;
 }
