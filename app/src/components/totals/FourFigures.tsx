@@ -46,7 +46,11 @@ export function FourFigures({ figures }: { figures: Dashboard }): ReactElement {
     collected: [collectedBefore > 0 && month <= monthOf(today) && comparison()],
     pending: [figures.pending > 0 && t('dashboard.cards.notLate')],
     overdue: [
-      overdueThisMonth > 0 && t('dashboard.cards.thisMonth', { amount: money(overdueThisMonth) }),
+      overdueThisMonth > 0 &&
+        t(isRunning ? 'dashboard.cards.thisMonth' : 'dashboard.cards.ofMonth', {
+          amount: money(overdueThisMonth),
+          month: monthName(monthOf(today)),
+        }),
       overdue > overdueThisMonth &&
         t('dashboard.cards.older', { amount: money(overdue - overdueThisMonth) }),
       asOfToday,

@@ -1,5 +1,5 @@
 import type { Dashboard } from '@fees/core/api/totals';
-import { formatMonth, monthName, type Month } from '@fees/core/calendar';
+import { formatMonth, monthName, monthOf, type Month } from '@fees/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -56,6 +56,11 @@ export function MonthProgress({ month, figures }: Props): ReactElement {
           <Icon name="chevron-forward" size={18} color={colors.onPrimaryMuted} />
         </Row>
       </Touchable>
+      {figures && figures.overdue > 0 && month !== monthOf(figures.today) ? (
+        <AppText variant="hint" tone="onPrimaryMuted">
+          {t('dashboard.withOverdue')}
+        </AppText>
+      ) : null}
       {billed > 0 ? (
         <>
           <ProgressBar onDark value={(paid + waived) / billed} label={paidOfBilled} />

@@ -1,6 +1,7 @@
 export const dashboard = {
   backToThisMonth: 'Back to this month',
   stillToCollect: 'Still to collect',
+  withOverdue: 'Includes all that is overdue today, of any month.',
   recordPayment: 'Record payment',
   recordPaymentHint: 'Cash, UPI, bank or card',
   recordFor: 'Record payment: {{name}}, {{period}}',
@@ -40,6 +41,7 @@ export const dashboard = {
     byDay: 'by {{day}}',
     notLate: 'Not yet late',
     thisMonth: '{{amount}} this month',
+    ofMonth: '{{amount}} for {{month}}',
     older: '{{amount}} older',
     until: 'Up to {{day}}',
   },

@@ -60,6 +60,19 @@ describe('the Dashboard', () => {
     expect(await screen.findAllByText(/As of today/)).toHaveLength(2);
   });
 
+  it("does not pass off today's overdue as that of the month shown", async () => {
+    const late = { ...figures, overdueThisMonth: 60_000 };
+    const routes = {
+      'GET I/dashboard': ({ params }) => ({ ...late, month: params?.month ?? late.month }),
+    };
+    await renderScreen(HomePage, { routes });
+    expect(await screen.findByText(/₹600 this month/)).toBeOnTheScreen();
+    expect(screen.queryByText(/overdue today, of any month/)).toBeNull();
+    await press('Previous month');
+    expect(await screen.findByText(/₹600 for March/)).toBeOnTheScreen();
+    expect(screen.getByText(/overdue today, of any month/)).toBeOnTheScreen();
+  });
+
   it('shows no amount when it could not load', async () => {
     await renderScreen(HomePage, { routes: { 'GET I/dashboard': () => refusal(422, 'No') } });
     expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
