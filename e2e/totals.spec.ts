@@ -97,3 +97,24 @@ test('seven-digit totals fit a small phone', async ({ page, owner }) => {
   expect(await figure.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
   await checkScreen(page, 'home-large', { allSizes: true });
 });
+
+test('the figures follow midnight, and a payment made while the app was away', async ({
+  page,
+  owner,
+  demo,
+}) => {
+  const student = await owner.addStudent((await owner.addPlan()).id);
+  await demo.moveClock('2027-03-05 23:55');
+  await page.clock.install();
+  await signIn(page, owner);
+  await expect(button(page, /^Pending, ₹1,500/)).toBeVisible();
+
+  await demo.moveClock('2027-03-06 00:01');
+  await page.clock.fastForward('06:00');
+  await expect(button(page, /^Overdue, ₹1,600/)).toBeVisible();
+
+  await owner.pay(student.id, 160_000, '2027-03-06');
+  await page.locator('body').dispatchEvent('visibilitychange');
+  await expect(button(page, /^Collected, ₹1,600/)).toBeVisible();
+  await expect(button(page, /^Overdue, ₹0/)).toBeVisible();
+});
