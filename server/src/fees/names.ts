@@ -43,26 +43,27 @@ export async function namesOfSeveralFees(db: Db, studentIds: readonly string[]):
   return new Map(several.flat().map((fee) => [fee.id, fullName(fee)]));
 }
 
-function relabel<Row extends Labelled>(rows: readonly Row[], names: FeeNames): Row[] {
-  return rows.map((row) => {
-    const name = names.get(row.feeId);
-    return name ? { ...row, periodLabel: `${row.periodLabel} · ${name}` } : row;
-  });
+function labelOf({ feeId, periodLabel }: Labelled, names: FeeNames): string {
+  const name = names.get(feeId);
+  return name ? `${periodLabel} · ${name}` : periodLabel;
 }
 
-/** A list's rows with the fee named in the label, where the student has several fees. */
+/** Names the fee in each row's label, in place, where the student has several fees. */
 export async function nameFees<Row extends Labelled & { studentId: string }>(
   db: Db,
   rows: readonly Row[],
 ): Promise<Row[]> {
   const studentIds = rows.map(({ studentId }) => studentId);
-  return relabel(rows, await namesOfSeveralFees(db, studentIds));
+  const names = await namesOfSeveralFees(db, studentIds);
+  return rows.map((row) => Object.assign(row, { periodLabel: labelOf(row, names) }));
 }
 
-/** The same for a loaded ledger, which knows without a query that there is only one fee. */
+/** A ledger's dues, named likewise. They are copies, so that no such label is ever saved. */
 export async function withFeeNames(
   { db }: Scope,
   { student, fees, dues }: StoredLedger,
 ): Promise<Due[]> {
-  return fees.length < 2 ? dues : relabel(dues, await namesOfSeveralFees(db, [student.id]));
+  if (fees.length < 2) return dues;
+  const names = await feeNamesOf(db, student.id);
+  return dues.map((due) => ({ ...due, periodLabel: labelOf(due, names) }));
 }

@@ -157,9 +157,13 @@ export class Audience {
     const { payerName, payerPhone } = students[0] as StudentRow;
     const payer = this.payerOf(payerPhone);
     const dues = students
-      .flatMap(({ id, name }) => this.duesOf(id).map((due) => ({ ...due, studentName: name })))
+      .flatMap(({ id }) => this.duesOf(id))
       .filter((due) => due.payBy < on || mentions.some(({ dueId }) => dueId === due.id))
-      .map((due) => ({ ...due, feeName: this.feeNames.get(due.feeId) }))
+      .map((due) => ({
+        studentName: this.student(due.studentId).name,
+        feeName: this.feeNames.get(due.feeId),
+        ...due,
+      }))
       .sort(
         (a, b) => a.dueDate.localeCompare(b.dueDate) || a.studentName.localeCompare(b.studentName),
       );
@@ -173,13 +177,13 @@ export class Audience {
       institute,
     });
     return {
-      ...render(this.scope, by, key, this.wordings[key], variables),
       reminderIds: mentions.map(({ id }) => id),
       students,
       payerName,
       toPhone: payerPhone,
       channel: by,
       amount,
+      ...render(this.scope, by, key, this.wordings[key], variables),
     };
   }
 }

@@ -38,13 +38,14 @@ export async function describeReminders(scope: Scope, ids: string[]): Promise<Lo
   );
   return (await nameFees(scope.db, rows))
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map((row) => ({
-      ...row,
-      channel: row.channel ?? payerOf(row.payerPhone).channel ?? scope.institute.reminderChannel,
-      toPhone: row.toPhone ?? row.payerPhone,
-      sentAt: ['sent', 'delivered', 'opened'].includes(row.status) ? row.at : null,
-      canRetry: row.status === 'failed' && row.unsettled > 0,
-    }));
+    .map((row) =>
+      Object.assign(row, {
+        channel: row.channel ?? payerOf(row.payerPhone).channel ?? scope.institute.reminderChannel,
+        toPhone: row.toPhone ?? row.payerPhone,
+        sentAt: ['sent', 'delivered', 'opened'].includes(row.status) ? row.at : null,
+        canRetry: row.status === 'failed' && row.unsettled > 0,
+      }),
+    );
 }
 
 /** Newest first. */
