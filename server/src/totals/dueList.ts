@@ -5,6 +5,7 @@ import { daysBetween } from '@fees/core/calendar';
 import type { Money } from '@fees/core/money';
 import { isAmong } from '../db/dialect';
 import { fetchPage } from '../db/paging';
+import { nameFees } from '../fees/names';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
 import { DUE_VIEW_COLUMNS, dueView } from '../ledger/views';
@@ -28,9 +29,9 @@ async function describeDues(
   const rows = await dues
     .innerJoin('students', 'students.id', 'dues.studentId')
     .select(DUE_VIEW_COLUMNS)
-    .select(['students.name as studentName', sql<Money>`${figure}`.as('figure')])
+    .select(['feeId', 'students.name as studentName', sql<Money>`${figure}`.as('figure')])
     .execute();
-  return rows.map((row) => dueView(row, scope.today));
+  return (await nameFees(scope.db, rows)).map((row) => dueView(row, scope.today));
 }
 
 /** Rows are picked by their keys first, so that only those shown are read in full. */

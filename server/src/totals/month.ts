@@ -3,6 +3,7 @@ import { groupBy, orderBy } from 'lodash-es';
 import type { AgeBand, MonthSummary, Share } from '@fees/core/api/totals';
 import { daysBetween, type Month } from '@fees/core/calendar';
 import { sumOf, type Money } from '@fees/core/money';
+import { displayName } from '../auth/users';
 import type { Scope } from '../institutes/scope';
 import { collectedByMethod, PAID, paymentsIn } from './collected';
 import { filteredDues, UNSETTLED } from './dueFilter';
@@ -87,10 +88,14 @@ async function collectedByRecorder(scope: Scope, month: Month): Promise<Share[]>
   const rows = await scope.db
     .selectFrom(sums.as('sums'))
     .leftJoin('users', 'users.id', 'sums.recordedBy')
-    .select(['sums.recordedBy as id', 'users.name', 'sums.amount'])
+    .select(['sums.recordedBy as id', 'users.name', 'users.phone', 'users.email', 'sums.amount'])
     .orderBy('sums.amount', 'desc')
     .execute();
-  return rows.map((row) => ({ ...row, name: row.name || null }));
+  return rows.map(({ id, amount, name, ...contact }) => ({
+    id,
+    amount,
+    name: name === null ? null : displayName({ name, ...contact }),
+  }));
 }
 
 async function overdueByAge(scope: Scope): Promise<AgeBand[]> {

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { formatPhone } from '@fees/core/phone';
 import { rupees } from '../testing/client';
 import { useTestServer } from '../testing/server';
 
@@ -174,6 +175,31 @@ describe('CSV files', () => {
     ]);
     expect(rowsOf(await owner.get('/reports/defaulters.csv'))).toMatchObject([
       { Student: "'=1+1", Phone: "'+919876543210", Overdue: '1589.5', 'Days late': '1' },
+    ]);
+  });
+});
+
+describe('rows that would look alike', () => {
+  it("names the fee in the Dues list and its file, if it is one of a student's several", async () => {
+    const owner = await server.owner();
+    const student = await owner.addStudent();
+    const { id: feePlanId } = await owner.addPlan({ name: 'Science' });
+    await owner.post(`/students/${student.id}/fees`, { feePlanId, startDate: owner.today });
+    await owner.addStudent({ name: 'Ravi Nair', feePlanId });
+    const labels = ['March 2027', 'March 2027 · Monthly', 'March 2027 · Science'];
+    const listed = await owner.all('/dues?filter=pending');
+    expect(listed.map(({ periodLabel }) => periodLabel).sort()).toEqual(labels);
+    const file = rowsOf(await owner.get('/reports/dues.csv?filter=pending'));
+    expect(file.map((row) => row.For).sort()).toEqual(labels);
+  });
+
+  it('knows who recorded a payment by their phone, if they gave no name', async () => {
+    const owner = await server.owner();
+    const staff = await server.staff(owner, ['payments']);
+    await staff.pay(await owner.addStudent(), 500);
+    const { user } = await staff.get('/api/me');
+    expect((await owner.get('/reports/month')).byRecorder).toEqual([
+      { id: user.id, name: formatPhone(user.phone), amount: rupees(500) },
     ]);
   });
 });
