@@ -12,7 +12,7 @@ import { replanReminders } from '../ledger/reminders';
 import { reworkWithoutHistory } from '../ledger/withoutHistory';
 import { loadPlanBook } from './book';
 
-const STUDENTS_AT_ONCE = 250;
+const STUDENTS_AT_ONCE = 100;
 
 /** A rework without history knows only of the late fees of upcoming dues. */
 async function countInBegunDues({ db, today }: Change, students: StudentRow[]): Promise<void> {
