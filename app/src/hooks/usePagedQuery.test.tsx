@@ -70,6 +70,13 @@ test('the rows that a refresh passed over are read as they come near, with none 
   }
 });
 
+test('asking for more rows does not call off a refresh', async () => {
+  await loadAll();
+  rows = rows.slice(1);
+  await settle(() => Promise.all([refreshInstitute('institute-1'), list.fetchNextPage()]));
+  expect(list.data.pages[0].count).toBe(499);
+});
+
 test('a screen that does not say what it shows has every page read', async () => {
   const requests = await loadAll();
   await refresh();

@@ -106,6 +106,8 @@ export function usePagedQuery<Answer extends Page<unknown>>(
       query.dataUpdatedAt,
       ...pages.flatMap((one) => one.outdatedSince ?? []),
     ),
+    // By default this would call off a refresh, and leave the old totals standing as current.
+    fetchNextPage: () => query.fetchNextPage({ cancelRefetch: false }),
     listKey: hashKey(queryKey),
     showRows(first, last) {
       shown.current = { first, last };

@@ -68,8 +68,7 @@ export function ListPage<Item>({
   }
 
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError)
-      void query.fetchNextPage?.({ cancelRefetch: false });
+    if (query.hasNextPage && !query.isFetchNextPageError) void query.fetchNextPage?.();
   }
 
   const nextPage = query.isFetchingNextPage ? (
