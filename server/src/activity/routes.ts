@@ -28,8 +28,8 @@ async function listActivity(
   return {
     nextCursor,
     items: items.map(({ name, ...row }) => ({
+      actorName: name === null ? null : displayName({ name, ...row }),
       ...row,
-      actorName: name === null ? null : displayName({ ...row, name }),
     })),
   };
 }

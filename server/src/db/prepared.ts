@@ -28,6 +28,6 @@ export function prepared<Values extends unknown[], Row>(
     const parameters = query.parameters.map((value) =>
       value instanceof Position ? values[value.index] : value,
     );
-    return (await db.getExecutor().executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

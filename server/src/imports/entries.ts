@@ -147,6 +147,6 @@ export function readEntries(table: Table, currency: Currency, billFrom: Month): 
       openingBalance: readAmount(row, 'openingBalance', 'balance', balance) ?? 0,
       notes: readText(row, 'notes', studentFields.shape.notes.unwrap(), values.notes),
     };
-    return { ...row, line: lineNumber, outcome: 'new', student, subject: values.subject };
+    return { line: lineNumber, outcome: 'new', student, subject: values.subject, ...row };
   });
 }

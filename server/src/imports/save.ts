@@ -28,7 +28,6 @@ function studentOf(newcomer: Newcomer): NewStudent {
   const [{ entry, fee }] = newcomer;
   const rows = newcomer.map((each) => each.entry.student);
   return {
-    ...fee,
     name: entry.student.name,
     payerName: rows.find((row) => row.payerName)?.payerName,
     payerPhone: (rows.find((row) => row.phoneValid) ?? entry.student).payerPhone,
@@ -38,6 +37,7 @@ function studentOf(newcomer: Newcomer): NewStudent {
       .slice(0, LONGEST_NOTES),
     batchIds: compact(newcomer.map((each) => each.fee.batchId)),
     openingBalance: openingBalanceOf(newcomer),
+    ...fee,
   };
 }
 

@@ -11,7 +11,7 @@ import { loadLedgers, workingCopy, type StoredLedger, type StudentLedger } from 
 import { syncReminders } from './reminders';
 import { saveLedgers, storedForm, type LedgerDiff } from './save';
 
-const STUDENTS_AT_ONCE = 200;
+const STUDENTS_AT_ONCE = 25;
 
 /** Changes a ledger that is up to date and settled. It may throw a refusal. */
 export type LedgerEdit = (ledger: StudentLedger, plans: PlanBook) => void;

@@ -74,7 +74,7 @@ export async function syncReminders(
   await saveRows(db, 'reminders', before, after);
 }
 
-const STUDENTS_AT_ONCE = 500;
+const STUDENTS_AT_ONCE = 100;
 
 /** For changes that move no money: the hour, the zone, a plan's offsets, an opt-out. */
 export async function replanReminders(

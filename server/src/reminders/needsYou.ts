@@ -122,9 +122,11 @@ export async function listNeedsYou(scope: Scope, query: PageQuery): Promise<Need
     const dues = audience.duesOf(studentId);
     const failed = shown.filter((failure) => failure.studentId === studentId);
     return {
-      ...student,
       studentId,
       studentName: student.name,
+      payerName: student.payerName,
+      payerPhone: student.payerPhone,
+      promisedOn: student.promisedOn,
       phoneValid: student.phoneValid === 1,
       reasons,
       balance: standingOf(dues, scope.today).balance,

@@ -13,7 +13,7 @@ import { blankLedger } from '../ledger/load';
 import { loadPlanBook } from '../plans/book';
 import { checkRoomFor } from './limit';
 
-const STUDENTS_AT_ONCE = 500;
+const STUDENTS_AT_ONCE = 100;
 
 type Contact = Pick<StudentRow, 'name' | 'payerName' | 'payerPhone'>;
 

@@ -37,18 +37,25 @@ export async function describeStudents(
     .where(IS_OPEN);
   const dues = groupBy(showsMoney ? await openDues.execute() : [], 'studentId');
 
-  return rows.map(({ credit, ...row }) => {
+  return rows.map((row) => {
     const firstFee = minBy(fees[row.id], 'seq');
     return {
-      ...row,
+      id: row.id,
+      name: row.name,
+      payerName: row.payerName,
+      payerPhone: row.payerPhone,
       phoneValid: row.phoneValid === 1,
+      payerEmail: row.payerEmail,
+      notes: row.notes,
+      status: row.status,
+      createdAt: row.createdAt,
       batchIds: (places[row.id] ?? []).map(({ batchId }) => batchId),
       feePlanId: firstFee?.feePlanId ?? null,
       startDate: firstFee?.startDate ?? null,
       ...(showsMoney && {
-        ...standingOf(dues[row.id] ?? [], scope.today),
-        credit,
+        credit: row.credit,
         discount: firstFee?.discount ?? 0,
+        ...standingOf(dues[row.id] ?? [], scope.today),
       }),
     };
   });

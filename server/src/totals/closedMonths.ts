@@ -2,14 +2,21 @@
 import { LRUCache } from 'lru-cache';
 import { addDays, firstDay, monthOf, type Day } from '@fees/core/calendar';
 import { newId } from '@fees/core/ids';
+import { prepared, type Slot } from '../db/prepared';
 import type { DueRow, PaymentRow } from '../db/schema';
 import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
+import { updateInstitute } from '../institutes/update';
 import type { LedgerDiff } from '../ledger/save';
 import type { StoredLedger } from '../ledger/load';
 import type { Span } from './sums';
 
 const known = new LRUCache<string, object>({ max: 20_000 });
+
+// Not the scope's own copy, which was read before its snapshot began.
+const stampOf = prepared((db, id: Slot) =>
+  db.selectFrom('institutes').select('pastStamp').where('id', '=', id),
+);
 
 /** `add` may read only what `DUE_FACTS` and `PAYMENT_FACTS` list. */
 export async function remembered<Sums extends object>(
@@ -19,21 +26,16 @@ export async function remembered<Sums extends object>(
   add: () => Promise<Sums>,
 ): Promise<Sums> {
   if (span[1] >= firstDay(monthOf(scope.today))) return add();
-  const key = `${scope.institute.pastStamp} ${name} ${span.join()}`;
+  const [institute] = await stampOf(scope.db, scope.institute.id);
+  const key = `${scope.institute.id} ${institute?.pastStamp} ${name} ${span.join()}`;
   const sums = (known.get(key) as Sums | undefined) ?? (await add());
   known.set(key, sums);
   return sums;
 }
 
 /** The stamp is a column, so every server on the database forgets together. */
-export async function forgetPast({ db, institute }: Change): Promise<void> {
-  institute.pastStamp = newId();
-  await db
-    .updateTable('institutes')
-    .set({ pastStamp: institute.pastStamp })
-    .where('id', '=', institute.id)
-    .execute();
-}
+export const forgetPast = (change: Change): Promise<void> =>
+  updateInstitute(change, { pastStamp: newId() });
 
 const DUE_FACTS = [
   'dueDate',

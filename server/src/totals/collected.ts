@@ -109,7 +109,7 @@ export async function listPayments(
   const shown = scope.db.selectFrom('payments').where(isAmong(scope.db, 'payments.id', ids));
   const lines = keyBy(await linesOf(shown), 'id');
   return {
-    items: items.map((row) => ({ ...row, ...(lines[row.id] as PaymentLine) })),
+    items: items.map((row) => Object.assign(row, lines[row.id] as PaymentLine)),
     nextCursor,
     ...(await tally(payments, PAID)),
   };

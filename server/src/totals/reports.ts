@@ -63,5 +63,5 @@ export async function everyDefaulter(scope: Scope): Promise<Defaulter[]> {
     .orderBy('sortName')
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ ...row, daysLate: daysBetween(row.since, scope.today) }));
+  return rows.map((row) => ({ daysLate: daysBetween(row.since, scope.today), ...row }));
 }
