@@ -9,10 +9,10 @@ import {
 import type { DueFilter, DueFilterName } from '@fees/core/api/dueList';
 import { addDays, lastDay, monthOf, type Day, type Month } from '@fees/core/calendar';
 import type { Money } from '@fees/core/money';
-import { contains } from '../db/dialect';
 import type { Tables } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
+import { matchesSearch } from '../students/search';
 import { LAST_DAY_EVER, spanOf, tally, within, type Tally } from './sums';
 
 export type DuesQuery = SelectQueryBuilder<Tables, 'dues', object>;
@@ -71,7 +71,7 @@ export function studentsMatching(scope: Scope, search: string): Expression<{ id:
   return scope
     .from('students')
     .select('students.id')
-    .where(contains(scope.db, 'students.searchText', search.toLowerCase()));
+    .where(matchesSearch(scope.db, search));
 }
 
 export const openDues = (scope: Scope): DuesQuery => scope.from('dues').where(IS_OPEN_ON_ANY_DAY);
