@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMembership';
 import type { FeesAndDues } from '../../hooks/useStudentFees';
 import { useToday } from '../../hooks/useToday';
-import { AppText, Card, Column, IconTile, KeyValue, Row } from '../ui';
+import { space } from '../../theme';
+import { AppText, Card, Column, FittedFigure, IconTile, KeyValue, Row } from '../ui';
+
+const TILE = 44;
+const FIGURE_INSET = 4 * space.gutter + space.md + TILE;
 
 /** What is owed now, or how far the student is paid. */
 export function OwedCard({
@@ -33,9 +37,11 @@ export function OwedCard({
             <AppText variant="label" tone="muted">
               {t('fees.tab.owedNow')}
             </AppText>
-            <AppText variant="figure" tone={overdue > 0 ? 'danger' : 'primary'}>
-              {money(owed)}
-            </AppText>
+            <FittedFigure
+              value={money(owed)}
+              tone={overdue > 0 ? 'danger' : 'primary'}
+              inset={FIGURE_INSET}
+            />
             {overdue > 0 ? (
               <AppText variant="hint" tone="danger">
                 {overdue === owed
@@ -47,12 +53,12 @@ export function OwedCard({
           <IconTile
             icon={overdue > 0 ? 'alert-circle-outline' : 'time-outline'}
             tone={overdue > 0 ? 'danger' : 'warning'}
-            size={44}
+            size={TILE}
           />
         </Row>
       ) : (
         <Row>
-          <IconTile icon="checkmark-circle-outline" tone="success" size={44} />
+          <IconTile icon="checkmark-circle-outline" tone="success" size={TILE} />
           <Column gap={2} grow>
             <AppText variant="heading" tone="success">
               {month ? t('fees.tab.paidThrough', { month }) : t('fees.tab.nothingOwed')}
@@ -72,7 +78,7 @@ export function OwedCard({
         <KeyValue
           label={t('fees.tab.credit')}
           hint={t('fees.tab.creditHint')}
-          value={money(credit.amount)}
+          value={money(-credit.amount)}
           tone="success"
         />
       ) : null}

@@ -4,7 +4,6 @@ import { formatDay, formatShortMonth, type Month } from '@fees/core/calendar';
 import type { Pause } from '@fees/core/ledger/types';
 import type { Money } from '@fees/core/money';
 import { i18n } from '../../i18n';
-import { joinFacts } from '../../i18n/joinFacts';
 import type { BadgeProps } from '../ui/Badge';
 
 type Format = (amount: Money) => string;
@@ -52,7 +51,8 @@ export function dueInWords(due: NamedDue, money: Format): string {
   const partPaid = due.paidAmount > 0 && due.status !== 'paid';
   return joined(
     [
-      joinFacts([due.feeName, when]),
+      due.feeName,
+      when,
       due.lateFeeApplied > 0 &&
         i18n.t('fees.tab.withLateFee', { amount: money(due.lateFeeApplied) }),
       partPaid && i18n.t('fees.tab.paidOf', { paid: money(due.paidAmount), amount }),

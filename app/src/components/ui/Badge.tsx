@@ -22,5 +22,6 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  badge: { flexShrink: 1, paddingVertical: 3, paddingHorizontal: 10, borderRadius: radius.pill },
+  // A pill on one line, whose corners stay clear of the words on two.
+  badge: { flexShrink: 1, paddingVertical: 3, paddingHorizontal: 10, borderRadius: radius.tile },
 });

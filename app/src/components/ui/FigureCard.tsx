@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radius, sizes, space, textStyles, tones, type Tone } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, textStyles, tones, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { FittedFigure } from './FittedFigure';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Row } from './Layout';
 
@@ -17,8 +18,8 @@ interface Props {
   onPress?: () => unknown;
 }
 
-/** The width of one of Inter's heavy digits, as a share of the font size. */
-const DIGIT_WIDTH = 0.64;
+/** The page's gutter, half the gap between two cards, and the card's padding. */
+const INSET = space.gutter + space.md / 2 + 2 * space.gutter;
 
 export function FigureCard({
   label,
@@ -29,11 +30,6 @@ export function FigureCard({
   quiet,
   onPress,
 }: Props): ReactElement {
-  const { width } = useWindowDimensions();
-  const room = (Math.min(width, sizes.column) - 2 * space.gutter - space.md) / 2 - 2 * space.gutter;
-  const variant = quiet ? 'title' : 'figure';
-  // A total is never cut or wrapped, and the web has no `adjustsFontSizeToFit`.
-  const fontSize = Math.min(textStyles[variant].fontSize, room / (value.length * DIGIT_WIDTH));
   return (
     <Card
       onPress={onPress}
@@ -50,15 +46,13 @@ export function FigureCard({
           <Icon name="chevron-forward" size={16} color={quiet ? colors.muted : colors.onSolid} />
         ) : null}
       </Row>
-      <AppText
-        variant={variant}
+      <FittedFigure
+        value={value}
         tone={quiet ? tone : 'onSolid'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={{ fontSize }}
-      >
-        {value}
-      </AppText>
+        size={textStyles[quiet ? 'title' : 'figure'].fontSize}
+        perRow={2}
+        inset={INSET}
+      />
       <AppText variant="label" tone={quiet ? 'text' : 'onSolid'}>
         {label}
       </AppText>

@@ -47,7 +47,7 @@ export function InputBox({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline]}
+        style={[styles.input, !trailing && styles.last, input.multiline && styles.multiline]}
       />
       {trailing}
     </View>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  last: { marginRight: 10 },
   multiline: { minHeight: 104, paddingVertical: 14, textAlignVertical: 'top' },
 });

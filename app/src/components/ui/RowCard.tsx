@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, space, type Tone } from '../../theme';
+import { colors, sizes, space, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
@@ -48,7 +48,8 @@ export function RowCard({
   children,
 }: Props): ReactElement {
   const hasFigures = Boolean(amount || badge);
-  const hasPicture = useWindowDimensions().width >= ROOMY_WIDTH || !hasFigures;
+  const room = useWindowDimensions().width - (trailing ? sizes.target : 0);
+  const hasPicture = room >= ROOMY_WIDTH || !hasFigures;
   const selectable = selected !== undefined;
   const content = (
     <>
@@ -62,7 +63,7 @@ export function RowCard({
       {initials && hasPicture && !selectable ? <InitialsDisc name={initials} /> : null}
       {icon && hasPicture ? <IconTile icon={icon} tone={tone} size={44} /> : null}
       <Column gap={2} grow>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="hint">{subtitle}</AppText> : null}
@@ -115,7 +116,7 @@ const PADDING = 14;
 const styles = StyleSheet.create({
   card: { padding: 0 },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: PADDING },
-  figures: { alignItems: 'flex-end', maxWidth: '45%' },
+  figures: { alignItems: 'flex-end', maxWidth: '60%' },
   trailing: { paddingRight: PADDING, marginLeft: -space.xs },
   below: { padding: PADDING, paddingTop: 0 },
 });

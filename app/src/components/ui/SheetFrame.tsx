@@ -101,8 +101,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.fieldBorder,
   },
-  top: { paddingLeft: space.gutter, paddingRight: space.xs, paddingTop: space.xs },
-  title: { flex: 1 },
+  top: {
+    alignItems: 'flex-start',
+    paddingLeft: space.gutter,
+    paddingRight: space.xs,
+    paddingTop: space.xs,
+  },
+  title: { flex: 1, paddingVertical: 10 },
   content: {
     gap: space.md,
     paddingHorizontal: space.gutter,

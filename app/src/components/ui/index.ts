@@ -14,6 +14,7 @@ export * from './fields/PickerFields';
 export * from './fields/SubmitButton';
 export * from './fields/TextField';
 export * from './FigureCard';
+export * from './FittedFigure';
 export * from './FormSheet';
 export * from './Icon';
 export * from './InitialsDisc';

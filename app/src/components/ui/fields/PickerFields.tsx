@@ -199,7 +199,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
     paddingRight: 10,
   },
   text: { flex: 1, fontSize: 16 },

@@ -23,6 +23,9 @@ export interface HeaderProps {
   headerContent?: ReactNode;
 }
 
+/** A longer title is a name, set smaller so that more of it shows between the tiles. */
+const LONG_TITLE = 20;
+
 export function PageHeader({
   title,
   subtitle,
@@ -37,6 +40,7 @@ export function PageHeader({
   const placement = use(PlacementContext);
   const [menuOpen, setMenuOpen] = useState(false);
   const hasBack = placement === 'underMore' || (placement === 'stack' && navigation.canGoBack());
+  const [usual, smaller] = hero ? (['hero', 'title'] as const) : (['title', 'strong'] as const);
 
   // Names the browser's tab.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -50,9 +54,9 @@ export function PageHeader({
         <Column gap={0} grow style={hero ? null : styles.words}>
           <AppText
             role="heading"
-            variant={hero ? 'hero' : 'title'}
+            variant={title.length > LONG_TITLE ? smaller : usual}
             tone="onSolid"
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </AppText>
