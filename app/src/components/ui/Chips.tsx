@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { colors, radius, sizes, space, tones } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -14,7 +14,7 @@ export interface Choice<Value> {
   count?: number;
 }
 
-interface ChipProps extends Pick<Choice<unknown>, 'label' | 'icon'> {
+interface ChipProps extends Pick<Choice<unknown>, 'label' | 'icon'>, Pick<ViewProps, 'onLayout'> {
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
@@ -28,6 +28,7 @@ export function Chip({
   role = 'button',
   disabled,
   onPress,
+  onLayout,
 }: ChipProps): ReactElement {
   const color = selected ? colors.onSolid : tones.neutral.ink;
   return (
@@ -37,6 +38,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <Row gap={6} style={[styles.chip, selected && styles.selected]}>
@@ -50,11 +52,18 @@ export function Chip({
 }
 
 /** A row of chips that scrolls from edge to edge of the page. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+export function ChipScroller({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   // A wide window is likely to have a mouse, which cannot swipe to the hidden chips.
   const wraps = useWindowDimensions().width > sizes.column;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -80,8 +89,16 @@ export function ChipBar<Value>({
   value,
   onChange,
 }: PickOneProps<Value>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const [centres, setCentres] = useState<Partial<Record<string, number>>>({});
+  const x = Math.max(0, (centres[String(value)] ?? 0) + space.gutter - width / 2);
+  // A link may open the page on a chip that lies beyond the edge.
+  useEffect(() => {
+    scroller.current?.scrollTo({ x });
+  }, [x]);
   return (
-    <ChipScroller>
+    <ChipScroller ref={scroller}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option) => (
           <Chip
@@ -90,6 +107,12 @@ export function ChipBar<Value>({
             role="radio"
             selected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentres((known) => ({
+                ...known,
+                [String(option.value)]: layout.x + layout.width / 2,
+              }))
+            }
           />
         ))}
       </View>

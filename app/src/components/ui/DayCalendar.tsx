@@ -2,7 +2,7 @@ import { dayNumber, makeDay, monthNumber, type Day } from '@fees/core/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
-import { colors, fonts, radius, textStyles } from '../../theme';
+import { colors, fonts, radius, sizes, textStyles } from '../../theme';
 import { IconTile } from './Icon';
 
 export interface DayCalendarProps {
@@ -26,6 +26,7 @@ export function DayCalendar({ value, today, min, max, onChange }: DayCalendarPro
       minDate={min && localDate(min)}
       maxDate={max && localDate(max)}
       onChange={({ date }) => onChange(dayOf(new Date(date as Date)))}
+      style={SEVEN_TARGETS_WIDE}
       styles={styles}
       components={{
         IconPrev: <IconTile icon="chevron-back" size={44} />,
@@ -35,6 +36,15 @@ export function DayCalendar({ value, today, min, max, onChange }: DayCalendarPro
   );
 }
 
+// Borrows from the sheet's gutter, so that a day is 44 across on a phone of 320.
+const SEVEN_TARGETS_WIDE = { marginHorizontal: -10 };
+
+const selector = {
+  minWidth: sizes.target,
+  minHeight: sizes.target,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
 const label = { ...textStyles.body, color: colors.text };
 const title = { ...textStyles.heading, color: colors.text };
 const chosen = { backgroundColor: colors.primary, borderRadius: radius.tile };
@@ -44,6 +54,8 @@ const styles = StyleSheet.create({
   day_label: label,
   month_label: label,
   year_label: label,
+  month_selector: selector,
+  year_selector: selector,
   month_selector_label: title,
   year_selector_label: title,
   weekday_label: { ...textStyles.caption, color: colors.muted },

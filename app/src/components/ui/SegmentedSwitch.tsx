@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.target,
     minHeight: sizes.target,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
