@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStudentAttendance } from '../../hooks/useAttendance';
 import { useToday } from '../../hooks/useToday';
+import { useGo } from '../../navigation/useGo';
 import { space, tones } from '../../theme';
 import {
   AppText,
@@ -68,6 +69,7 @@ function DayCell({ day, marks }: { day: Day; marks: Marks }): ReactElement {
 
 export function AttendanceTab({ student }: { student: { id: string } }): ReactElement {
   const { t } = useTranslation();
+  const go = useGo();
   const thisMonth = monthOf(useToday());
   const [month, setMonth] = useState(thisMonth);
   const query = useStudentAttendance(student.id, month);
@@ -80,6 +82,7 @@ export function AttendanceTab({ student }: { student: { id: string } }): ReactEl
         icon="calendar-outline"
         title={t('batches.attendance.noneTitle')}
         message={t('batches.attendance.noneMessage')}
+        action={{ label: t('batches.attendance.seeBatches'), onPress: () => go.to('Batches') }}
       />
     );
   const inMonth = attendedPercent(tallyOf(marks.map(({ mark }) => mark)));

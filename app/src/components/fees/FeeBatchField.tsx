@@ -15,7 +15,7 @@ export function FeeBatchField<Values extends FieldValues>(
     <SelectField
       {...field}
       optional
-      icon="people-outline"
+      icon="albums-outline"
       label={t('fees.terms.batch')}
       hint={t('fees.terms.batchHint')}
       placeholder={t('fees.terms.noBatch')}

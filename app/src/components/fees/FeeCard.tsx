@@ -91,7 +91,7 @@ export function FeeCard({ fee, student }: Props): ReactElement {
               onPress: () => setSheet('resume'),
             },
           {
-            icon: 'stop-outline',
+            icon: 'stop-circle-outline',
             label: t(fee.endMonth ? 'fees.fee.changeEnd' : 'fees.fee.end'),
             onPress: () => setSheet('end'),
           },

@@ -40,7 +40,7 @@ export function PaymentsTab({ student }: { student: Student }): ReactElement {
           {totals.advance > 0 ? (
             <KeyValue label={t('payments.history.advance')} value={money(totals.advance)} />
           ) : null}
-          <Button small icon="add" {...recording} />
+          <Button icon="cash-outline" {...recording} />
           <RefundButton student={student} advance={totals.advance} />
         </Card>
       ) : null}

@@ -1,6 +1,7 @@
 import type { NeedsYouItem } from '@fees/core/api/reminders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCan, useMoney } from '../../hooks/useMembership';
 import { useDraftFor, useNeedsYou, useRetry } from '../../hooks/useReminders';
 import { useGo } from '../../navigation/useGo';
@@ -35,6 +36,7 @@ function NeedsYouCard({ item, onPromise }: CardProps): ReactElement {
       {...action}
       small
       variant={variant}
+      style={styles.button}
       spokenLabel={t('reminders.needs.actionFor', { action: action.label, name: studentName })}
     />
   );
@@ -137,3 +139,5 @@ export function NeedsYouList({ frame }: { frame: ListFrame }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: space.xs } });

@@ -17,8 +17,9 @@ export function StudentSummary({ student }: { student: ListedStudent }): ReactEl
   const can = useCan();
   const { id: studentId, name, payerName, payerPhone, payerEmail, notes, batchIds } = student;
   const batches = (useBatches().data ?? []).filter(({ id }) => batchIds.includes(id));
+  const showsName = !payerName || name.length > LONGEST_TITLE;
   const fix = {
-    label: t('students.detail.fixPhone'),
+    label: t(payerPhone ? 'students.detail.fixPhone' : 'students.detail.addPhone'),
     onPress: () => go.to('StudentForm', { studentId }),
   };
   return (
@@ -27,11 +28,11 @@ export function StudentSummary({ student }: { student: ListedStudent }): ReactEl
         <Row>
           <InitialsDisc name={name} />
           <Column gap={2} grow>
-            {!payerName || name.length > LONGEST_TITLE ? (
-              <AppText variant="strong">{name}</AppText>
-            ) : null}
+            {showsName ? <AppText variant="strong">{name}</AppText> : null}
             {payerName ? (
-              <AppText variant="strong">{t('students.detail.payer', { name: payerName })}</AppText>
+              <AppText variant={showsName ? 'body' : 'strong'}>
+                {t('students.detail.payer', { name: payerName })}
+              </AppText>
             ) : null}
             <AppText variant="hint" selectable>
               {formatPhone(payerPhone) || t('students.noPhone')}

@@ -38,7 +38,7 @@ export function SixMonthBars({ bars, onOpen }: Props): ReactElement {
       <Row gap={0} style={styles.plot}>
         {bars.map(({ month, billed, collected }, index) => {
           const height = Math.max(heightOf(billed), heightOf(collected), 2);
-          const tone = index === bars.length - 1 ? 'primary' : 'muted';
+          const tone = index === bars.length - 1 ? 'text' : 'muted';
           return (
             <Touchable
               key={month}
@@ -50,9 +50,6 @@ export function SixMonthBars({ bars, onOpen }: Props): ReactElement {
               onPress={() => onOpen(month)}
               style={styles.month}
             >
-              <AppText variant="caption" tone="text" maxFontSizeMultiplier={1} style={styles.value}>
-                {formatCompactMoney(collected, currency)}
-              </AppText>
               <Svg width={BILLED_WIDTH} height={height}>
                 <Rect
                   y={height - Math.max(2, heightOf(billed))}
@@ -70,6 +67,15 @@ export function SixMonthBars({ bars, onOpen }: Props): ReactElement {
                   fill={FILLS.collected}
                 />
               </Svg>
+              {/* On top of the pale bar, it would read as what was billed. */}
+              <AppText
+                variant="caption"
+                tone="primary"
+                maxFontSizeMultiplier={1}
+                style={styles.value}
+              >
+                {formatCompactMoney(collected, currency)}
+              </AppText>
               <AppText variant="caption" tone={tone}>
                 {shortMonthName(month)}
               </AppText>

@@ -71,6 +71,7 @@ export const batches = {
     noneInMonth: 'Nothing was marked in this month.',
     noneTitle: 'No attendance yet',
     noneMessage: 'Open a batch and choose Attendance to mark a class.',
+    seeBatches: 'See batches',
     weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
   },
 } as const;

@@ -41,7 +41,7 @@ export const reminders = {
   notices: {
     needs_one: '{{count}} student needs you',
     needs_other: '{{count}} students need you',
-    needsHint: 'A message could not settle these',
+    needsHint: 'Reminders were not enough',
     ready_one: '{{count}} reminder ready to send',
     ready_other: '{{count}} reminders ready to send',
     readyHint: 'Already written. Send each with a tap',
@@ -179,7 +179,7 @@ export const reminders = {
     pauseHint: 'For holidays, or while you correct your records',
     time: 'Time, channel and sender',
     upi: 'UPI id',
-    upiHint: 'Put in every reminder, so payers can pay at once',
+    upiHint: 'Shown in every reminder, so payers can pay at once',
     alerts: 'Notify me',
     alertsHint: 'The daily summary, and when a text fails',
     permissions: { granted: 'On', denied: 'Off', unasked: 'Turn on' },

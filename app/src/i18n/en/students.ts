@@ -40,7 +40,7 @@ export const students = {
     batches: 'Batches',
     notes: 'Notes',
     moreHint: 'Email and notes',
-    feesElsewhere: 'The fee plan and discount are changed on the Dues tab.',
+    feesElsewhere: "Change the fee plan or discount under Fees, on the student's page.",
     seePlan: 'See plan in Settings',
   },
   detail: {
@@ -53,7 +53,8 @@ export const students = {
     payer: 'Payer: {{name}}',
     recordPayment: 'Record payment',
     phoneFlag: 'Reminders cannot be sent without a valid phone number.',
-    fixPhone: 'Correct the phone',
+    addPhone: 'Add phone',
+    fixPhone: 'Correct phone',
     archivedNotice: 'Archived: no new dues and no reminders. Anything owed can still be paid.',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',

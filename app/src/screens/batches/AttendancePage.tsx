@@ -19,14 +19,17 @@ import {
   showToast,
 } from '../../components/ui';
 import { useRegister } from '../../hooks/useAttendance';
+import { useCan } from '../../hooks/useMembership';
 import { useRoster } from '../../hooks/useRoster';
 import { useToday } from '../../hooks/useToday';
-import { useParams } from '../../navigation/useGo';
+import { useGo, useParams } from '../../navigation/useGo';
 import { haptics } from '../../platform/haptics';
 
 function BatchRegister({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const go = useGo();
+  const can = useCan();
   const today = useToday();
   const [date, setDate] = useState(today);
   const [pickingDate, setPickingDate] = useState(false);
@@ -120,6 +123,12 @@ function BatchRegister({ batch }: { batch: Batch }): ReactElement {
           icon: 'people-outline',
           title: t('batches.detail.emptyTitle'),
           message: t('batches.attendance.emptyMessage'),
+          action: can('students') &&
+            !batch.archived && {
+              icon: 'person-add-outline',
+              label: t('batches.detail.newStudent'),
+              onPress: () => go.to('StudentForm', { batchId: batch.id }),
+            },
         }}
         footer={
           ids.length > 0 ? (

@@ -2,6 +2,7 @@ import { REVENUE_VIEWS, type RevenueView } from '@fees/core/api/totals';
 import { formatMonth, monthOf } from '@fees/core/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListTotal } from '../../components/totals/ListTotal';
 import { Proportions } from '../../components/totals/Proportions';
 import {
@@ -21,12 +22,13 @@ import { useCsvExport, useDefaulters, useRevenue } from '../../hooks/useTotals';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useGo } from '../../navigation/useGo';
 import type { CsvRequest } from '../../services/totals';
+import { space } from '../../theme';
 
 const REPORTS = ['revenue', 'defaulters'] as const;
 
 interface Frame {
   title: string;
-  headerContent: ReactElement;
+  reportSwitch: ReactElement;
 }
 
 function ExportButton(request: CsvRequest): ReactElement {
@@ -43,7 +45,7 @@ function ExportButton(request: CsvRequest): ReactElement {
   );
 }
 
-function RevenueReport(frame: Frame): ReactElement {
+function RevenueReport({ title, reportSwitch }: Frame): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const exportCsv = useCsvExport();
@@ -53,7 +55,8 @@ function RevenueReport(frame: Frame): ReactElement {
   const query = useRevenue({ by, month });
   const words = { month: formatMonth(month) };
   return (
-    <Page {...frame} query={query}>
+    <Page title={title} query={query}>
+      {reportSwitch}
       <MonthSwitcher month={month} onChange={setMonth} max={thisMonth} />
       <ChipBar
         label={t('dashboard.reports.revenue')}
@@ -82,11 +85,13 @@ function RevenueReport(frame: Frame): ReactElement {
                 <ExportButton report="revenue" suffix={`by-${by}-${month}`} query={{ by, month }} />
               </ListTotal>
               <Button
+                small
                 variant="outline"
                 label={t('dashboard.reports.exportPayments', words)}
                 onPress={() => exportCsv({ report: 'payments', suffix: month, query: { month } })}
               />
               <Button
+                small
                 variant="text"
                 label={t('dashboard.reports.seePayments', words)}
                 onPress={() => go.to('Dues', { filter: 'collected', month })}
@@ -105,7 +110,7 @@ function RevenueReport(frame: Frame): ReactElement {
   );
 }
 
-function DefaultersReport(frame: Frame): ReactElement {
+function DefaultersReport({ title, reportSwitch }: Frame): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
   const money = useMoney();
@@ -114,14 +119,20 @@ function DefaultersReport(frame: Frame): ReactElement {
   const whole = query.data?.pages[0];
   return (
     <ListPage
-      {...frame}
+      title={title}
       query={query}
       listHeader={
-        whole?.count ? (
-          <ListTotal total={whole.total} caption={t('dashboard.students', { count: whole.count })}>
-            <ExportButton report="defaulters" suffix={today} />
-          </ListTotal>
-        ) : null
+        <>
+          <View style={styles.levelWithRevenue}>{reportSwitch}</View>
+          {whole?.count ? (
+            <ListTotal
+              total={whole.total}
+              caption={t('dashboard.students', { count: whole.count })}
+            >
+              <ExportButton report="defaulters" suffix={today} />
+            </ListTotal>
+          ) : null}
+        </>
       }
       renderItem={({ id, name, payerName, overdue, dues, daysLate }) => (
         <RowCard
@@ -152,7 +163,7 @@ export function ReportsPage(): ReactElement {
   return (
     <Report
       title={title}
-      headerContent={
+      reportSwitch={
         <SegmentedSwitch
           label={title}
           options={REPORTS.map((value) => ({ value, label: t(`dashboard.reports.${value}`) }))}
@@ -163,3 +174,5 @@ export function ReportsPage(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ levelWithRevenue: { marginTop: space.xs } });

@@ -99,13 +99,13 @@ export function FeePlanDetailPage(): ReactElement {
           ) : null}
           <FigureGrid>
             <FigureCard
-              icon="people"
+              icon="people-outline"
               label={t('plans.detail.students')}
               value={String(plan.studentCount)}
               hint={t('plans.detail.onIt')}
             />
             <FigureCard
-              icon="wallet"
+              icon="wallet-outline"
               tone="success"
               label={t(isOneTime(plan) ? 'plans.detail.total' : 'plans.detail.monthly')}
               value={money(plan.income)}

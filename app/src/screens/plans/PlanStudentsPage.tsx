@@ -100,7 +100,7 @@ export function PlanStudentsPage(): ReactElement {
         <SelectField
           form={form}
           name="batchId"
-          icon="school-outline"
+          icon="albums-outline"
           label={t('plans.enrol.batch')}
           hint={batches.error ? messageOf(batches.error) : undefined}
           options={(batches.data ?? [])

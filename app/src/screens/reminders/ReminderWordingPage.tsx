@@ -11,6 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TestSendSheet } from '../../components/reminders/TestSendSheet';
 import { TextBubble } from '../../components/reminders/TextBubble';
 import {
@@ -32,6 +33,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { useGo, useParams } from '../../navigation/useGo';
+import { space } from '../../theme';
 
 interface Props {
   saved: ReminderSettings['wordings'][number];
@@ -94,7 +96,7 @@ function WordingForm({
             hint={t('reminders.wording.insert')}
             onSelectionChange={({ nativeEvent }) => setCursor(nativeEvent.selection.end)}
           />
-          <Row wrap gap={4}>
+          <Row wrap gap={0} style={styles.chips}>
             {PLACEHOLDERS.map((name) => (
               <Chip
                 key={name}
@@ -165,3 +167,5 @@ export function ReminderWordingPage(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ chips: { columnGap: space.sm } });
