@@ -35,16 +35,28 @@ async function setUpSqlite() {
   );
 }
 
+/**
+ * esbuild escapes all but regular expressions, and one Hindi letter doubles the text's memory.
+ * @param {string} code
+ * @returns {string}
+ */
+const inAscii = (code) =>
+  code.replace(
+    /[\x80-\uffff]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
 /** @returns {Promise<void>} */
 function buildServer() {
   const inputs = [LOCK, 'core/src', 'server/src', 'scripts/build.js'];
   return whenStale({ label: 'Building the server', inputs, output: 'dist/cli.js' }, async () => {
     const esbuild = await import('esbuild');
     const { dependencies } = JSON.parse(await readFile(join(ROOT, 'package.json'), 'utf8'));
-    await esbuild.build({
+    const { outputFiles } = await esbuild.build({
       absWorkingDir: ROOT,
       entryPoints: { cli: 'server/src/cli.ts', demo: 'server/src/demo/main.ts' },
       outdir: 'dist',
+      write: false,
       bundle: true,
       // Node keeps the whole text in memory. Names stay, for stack traces.
       minifyWhitespace: true,
@@ -66,6 +78,7 @@ function buildServer() {
       recursive: true,
       filter: (path) => !path.endsWith('.map'),
     });
+    for (const { path, text } of outputFiles) await writeFile(path, inAscii(text), { mode: 0o755 });
   });
 }
 
