@@ -28,17 +28,18 @@ const IS_OPEN_ON_ANY_DAY: Condition = sql`${IS_OPEN} and ${PAY_BY} > ''`;
 const isLate = (today: Day): Condition => sql`${PAY_BY} < ${today}`;
 
 /** The running month also takes in last month's joiner, who may still have days left to pay. */
-function isAwaited(today: Day, month: Month = monthOf(today)): Condition {
-  const dated = month === monthOf(today) ? sql`${DUE_DATE} <= ${lastDay(month)}` : datedIn(month);
-  // Bounded on both sides, or SQLite would walk every earlier due by its date.
-  return sql`${within(PAY_BY, [today, LAST_DAY_EVER])} and ${dated}`;
-}
+const countsIn = (today: Day, month: Month = monthOf(today)): Condition =>
+  month === monthOf(today) ? sql`${DUE_DATE} <= ${lastDay(month)}` : datedIn(month);
+
+// Bounded on both sides, or SQLite would walk every earlier due by its date.
+const isAwaited = (today: Day, month?: Month): Condition =>
+  sql`${within(PAY_BY, [today, LAST_DAY_EVER])} and ${countsIn(today, month)}`;
 
 function conditionOf(name: DueFilterName, today: Day, month: Month | undefined): Condition {
   const standing = sql<SqlBool>`"dues"."withdrawnOn" is null and ${month ? datedIn(month) : sql`true`}`;
   switch (name) {
     case 'toCollect':
-      return sql`${IS_OPEN_ON_ANY_DAY} and (${isLate(today)} or ${isAwaited(today, month)})`;
+      return sql`${IS_OPEN_ON_ANY_DAY} and (${countsIn(today, month)} or ${isLate(today)})`;
     case 'overdue':
       return sql`${IS_OPEN} and ${isLate(today)}`;
     case 'pending':
@@ -68,16 +69,16 @@ export const figureOf = (name: DueFilterName): RawBuilder<Money> =>
   SETTLED_FIGURES[name] ?? UNSETTLED;
 
 export function studentsMatching(scope: Scope, search: string): Expression<{ id: string }> {
-  return scope
-    .from('students')
-    .select('students.id')
-    .where(matchesSearch(scope.db, search));
+  return scope.from('students').select('students.id').where(matchesSearch(scope.db, search));
 }
 
 export const openDues = (scope: Scope): DuesQuery => scope.from('dues').where(IS_OPEN_ON_ANY_DAY);
 
 export function filteredDues(scope: Scope, filter: DueFilter): DuesQuery {
-  let dues = scope.from('dues').where(conditionOf(filter.filter, scope.today, filter.month));
+  // The students found are the institute's own, and the short way to open dues leads through them.
+  const goesByStudent = filter.search && !(filter.filter in SETTLED_FIGURES);
+  let dues = goesByStudent ? scope.db.selectFrom('dues') : scope.from('dues');
+  dues = dues.where(conditionOf(filter.filter, scope.today, filter.month));
   if (filter.datedIn) dues = dues.where(datedIn(filter.datedIn));
   if (filter.batchId) dues = dues.where('dues.batchId', '=', filter.batchId);
   if (filter.feePlanId) dues = dues.where('dues.feePlanId', '=', filter.feePlanId);

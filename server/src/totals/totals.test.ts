@@ -203,3 +203,13 @@ describe('rows that would look alike', () => {
     ]);
   });
 });
+
+it.each(['98765 43210', 'rao asha'])("finds only this institute's dues by %s", async (typed) => {
+  const [owner, neighbour] = [await server.owner(), await server.owner()];
+  const { id } = await owner.addStudent();
+  await neighbour.addStudent();
+  for (const filter of ['toCollect', 'all']) {
+    const found = await owner.get(`/dues?filter=${filter}&search=${typed}`);
+    expect(found).toMatchObject({ count: 1, items: [{ studentId: id }] });
+  }
+});

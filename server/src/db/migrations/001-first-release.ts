@@ -250,7 +250,8 @@ create index dues_by_date on dues (instituteId, dueDate, id, studentId, amount, 
   unsettled, lateFeeApplied, waivedAmount, waivedOn, withdrawnOn, batchId, feePlanId);
 create index dues_open on dues (instituteId, payBy, dueDate, id, unsettled, paidAmount, studentId,
   batchId, feePlanId) where unsettled > 0;
-create index dues_open_by_student on dues (studentId, dueDate, payBy, paidAmount, unsettled, waivedOn) where unsettled > 0;
+create index dues_open_by_student on dues (studentId, dueDate, payBy, paidAmount, unsettled, waivedOn,
+  id) where unsettled > 0;
 create index dues_late on dues (instituteId, lateFeeOn, lateFeeApplied, lateFeeWaived) where lateFeeOn is not null;
 create index dues_late_waived on dues (instituteId, lateFeeWaivedOn) where lateFeeWaivedOn is not null;
 create index dues_waived on dues (instituteId, waivedOn, dueDate, waivedAmount) where waivedOn is not null;
