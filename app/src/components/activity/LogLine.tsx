@@ -36,7 +36,7 @@ export function LogLine({ entry, onPress }: Props): ReactElement {
     onPress && studentName && action === NOTE_ACTION
       ? t('account.activity.noteOn', { name: studentName, text: entry.detail })
       : entry.detail;
-  const byline = `${actor} · ${formatInstant(at).replace(/ /g, '\u00A0')}`;
+  const byline = `${actor} · ${formatInstant(at).replace(/ (?=[AP]M$)/, '\u00A0')}`;
   return (
     <Card onPress={onPress} label={onPress && `${sentence}, ${byline}`}>
       <Row style={styles.line}>

@@ -1,11 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { press } from '../../testing/gestures';
 import { page, refusal, renderScreen } from '../../testing/renderScreen';
 import { sampleDue, sampleFee } from '../../testing/sampleFees';
 import { DuesTab } from './DuesTab';
 
 const student = { id: 'student-1', name: 'Asha Rao', status: 'active' };
-const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 const open = ({
   dues = [sampleDue],

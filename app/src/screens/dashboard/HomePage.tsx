@@ -39,11 +39,6 @@ export function HomePage(): ReactElement {
       query={query}
       shape="figures"
       actions={[
-        otherMonth !== null && {
-          icon: 'today-outline',
-          label: t('dashboard.backToThisMonth'),
-          onPress: () => show(thisMonth),
-        },
         canReport && {
           icon: 'pie-chart-outline',
           label: t('dashboard.month.title'),
@@ -52,7 +47,17 @@ export function HomePage(): ReactElement {
       ]}
       headerContent={
         <>
-          <MonthSwitcher onDark month={month} onChange={show} />
+          <MonthSwitcher
+            onDark
+            month={month}
+            onChange={show}
+            shortcut={
+              otherMonth !== null && {
+                label: t('dashboard.backToThisMonth'),
+                onPress: () => show(thisMonth),
+              }
+            }
+          />
           <MonthProgress month={month} figures={query.data} />
           {query.data?.setup.hasStudent === false ? null : (
             <RowCard

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PlacementContext } from '../../../navigation/tabs';
 import { useGo } from '../../../navigation/useGo';
 import { colors, radius, sizes, space } from '../../../theme';
@@ -40,6 +40,7 @@ export function PageHeader({
   const placement = use(PlacementContext);
   const [menuOpen, setMenuOpen] = useState(false);
   const hasBack = placement === 'underMore' || (placement === 'stack' && navigation.canGoBack());
+  const isTight = useWindowDimensions().width < sizes.column && title.length > LONG_TITLE;
   const [usual, smaller] = hero ? (['hero', 'title'] as const) : (['title', 'strong'] as const);
 
   // Names the browser's tab.
@@ -54,7 +55,7 @@ export function PageHeader({
         <Column gap={0} grow style={hero ? null : styles.words}>
           <AppText
             role="heading"
-            variant={title.length > LONG_TITLE ? smaller : usual}
+            variant={isTight ? smaller : usual}
             tone="onSolid"
             numberOfLines={3}
           >
