@@ -55,6 +55,16 @@ test('a payment deep in a list keeps the place, and rows are right wherever one 
   await expect(rowOf(page, 0)).toBeInViewport();
 });
 
+test('after a search that finds nobody, the list comes back with all its pages', async ({
+  page,
+}) => {
+  await page.getByRole('searchbox').fill('student 0z');
+  await expect(shown(page, 'No student matches')).toBeVisible();
+  await page.getByRole('searchbox').press('Backspace');
+  await expect(rowOf(page, 0)).toBeInViewport();
+  await scrollTo(page, rowOf(page, 99), 400);
+});
+
 test('a payment brings only part of the roster, and the whole is right offline', async ({
   page,
 }) => {

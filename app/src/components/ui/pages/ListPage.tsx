@@ -1,6 +1,6 @@
 import type { Page as ListAnswer } from '@fees/core/api/common';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../hooks/usePagedQuery';
@@ -14,6 +14,7 @@ import { QueryFallback } from '../QueryView';
 import { FreshnessNotice } from './FreshnessNotice';
 import { ListRow } from './ListRow';
 import { PageFrame, usePullToRefresh, type FrameProps } from './PageFrame';
+import { useGradualRows } from './useGradualRows';
 
 interface Props<Item> extends Omit<FrameProps, 'hero'> {
   query: Listing<ListAnswer<Item>>;
@@ -24,22 +25,6 @@ interface Props<Item> extends Omit<FrameProps, 'hero'> {
 }
 
 const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
-
-const DRAW_DISTANCE = 600;
-const DRAW_STEP = 150;
-const DRAW_STEP_MS = 100;
-
-/** A list that was empty draws what is on screen first, and the rows beyond it a few at a time. */
-function useDrawDistance(hasRows: boolean): number {
-  const [distance, setDistance] = useState(0);
-  if (!hasRows && distance > 0) setDistance(0);
-  useEffect(() => {
-    if (!hasRows || distance >= DRAW_DISTANCE) return;
-    const timer = setTimeout(() => setDistance(distance + DRAW_STEP), DRAW_STEP_MS);
-    return () => clearTimeout(timer);
-  }, [hasRows, distance]);
-  return distance;
-}
 
 /** Rows are recycled, so keep their state in the screen. */
 export function ListPage<Item>({
@@ -53,7 +38,8 @@ export function ListPage<Item>({
   const refreshControl = usePullToRefresh();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
-  const drawDistance = useDrawDistance(items.length > 0);
+  const { rows, drawDistance } = useGradualRows(items, query.data !== undefined);
+  const hasMore = query.hasNextPage && rows === items;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query.listKey]);
 
@@ -61,14 +47,14 @@ export function ListPage<Item>({
   const distanceOf = (index: number): number =>
     Math.max(0, seen.current.first - index, index - seen.current.last);
 
-  function noteSeen(rows: { index: number | null }[]): void {
-    if (rows.length === 0) return;
-    seen.current = { first: rows[0]?.index ?? 0, last: rows.at(-1)?.index ?? 0 };
+  function noteSeen(visible: { index: number | null }[]): void {
+    if (visible.length === 0) return;
+    seen.current = { first: visible[0]?.index ?? 0, last: visible.at(-1)?.index ?? 0 };
     query.showRows?.(seen.current.first, seen.current.last);
   }
 
   function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError) void query.fetchNextPage?.();
+    if (hasMore && !query.isFetchNextPageError) void query.fetchNextPage?.();
   }
 
   const nextPage = query.isFetchingNextPage ? (
@@ -86,7 +72,7 @@ export function ListPage<Item>({
     <PageFrame {...frame}>
       <FlashList
         ref={list}
-        data={items}
+        data={rows}
         renderItem={({ item, index }) => (
           <View style={styles.row}>
             <ListRow item={item} index={index} distanceOf={distanceOf}>
@@ -114,7 +100,7 @@ export function ListPage<Item>({
             {query.data ? <BlankSlate {...empty} /> : <QueryFallback query={query} />}
           </View>
         }
-        ListFooterComponent={<View style={styles.row}>{query.hasNextPage ? nextPage : null}</View>}
+        ListFooterComponent={<View style={styles.row}>{hasMore ? nextPage : null}</View>}
       />
     </PageFrame>
   );
