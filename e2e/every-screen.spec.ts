@@ -6,6 +6,7 @@ import { ROOT } from '../scripts/shell.js';
 import { checkScreen, expect, signIn, test } from './support';
 import { button, shown } from './support/controls';
 import { serverFault } from './support/faults';
+import { checkFit } from './support/fit';
 import { addressOf, bareRecords, busyRecords } from './support/tour';
 
 const STUDENT = '/students/:studentId';
@@ -127,6 +128,7 @@ async function check(page: Page, name: string, { fails = false } = {}) {
   await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
   await expect.soft(shown(page, 'Could not load this'), name).toBeVisible({ visible: fails });
   await checkScreen(page, name, { allSizes: true });
+  await checkFit(page, name);
 }
 
 const screens = Object.entries(SCREENS);

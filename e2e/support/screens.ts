@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { SMALL_PHONE } from './fit';
 
 const OTHER_SIZES = {
-  320: { width: 320, height: 640 },
+  320: SMALL_PHONE,
   // Screens scroll inside the window, so only a tall one shows what lies further down.
   tall: { width: 320, height: 1920 },
   1280: { width: 1280, height: 800 },

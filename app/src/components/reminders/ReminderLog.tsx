@@ -40,7 +40,7 @@ function LogRow({ row }: { row: LoggedReminder }): ReactElement {
   const recipient = [
     t(`reminders.channels.${row.channel}`),
     row.payerName,
-    formatPhone(row.toPhone),
+    formatPhone(row.toPhone).replace(/ /g, '\u00A0'),
   ];
   return (
     <RowCard

@@ -33,7 +33,7 @@ export const DueLine = memo(function DueLine({ due, selected, onToggle }: Props)
   return (
     <RowCard
       title={studentName}
-      subtitle={choosing ? `${periodLabel} · ${timing()}` : periodLabel}
+      subtitle={choosing ? `${periodLabel}\n${timing()}` : periodLabel}
       initials={studentName}
       amount={money(due.figure)}
       badge={dueBadge(due)}

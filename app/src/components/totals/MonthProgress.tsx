@@ -2,17 +2,19 @@ import type { Dashboard } from '@fees/core/api/totals';
 import { formatMonth, monthName, monthOf, type Month } from '@fees/core/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMoney } from '../../hooks/useMembership';
 import { useGo } from '../../navigation/useGo';
 import { colors, space } from '../../theme';
-import { AppText, Column, Icon, ProgressBar, Row, Touchable } from '../ui';
+import { AppText, Column, FittedFigure, Icon, ProgressBar, Row, Touchable } from '../ui';
 
 interface Props {
   month: Month;
   /** Missing while it is unknown, which is never drawn as 0. */
   figures: Dashboard | undefined;
 }
+
+const CHEVRON = 18;
+const FIGURE_INSET = 2 * space.lg + space.xs + CHEVRON;
 
 export function MonthProgress({ month, figures }: Props): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +36,8 @@ export function MonthProgress({ month, figures }: Props): ReactElement {
     }),
     ...(waived > 0 ? [t('dashboard.waivedToo', { amount: money(waived) })] : []),
   ].join(' · ');
+  const hasOtherMonths =
+    figures && figures.overdue > (month === monthOf(figures.today) ? figures.overdueThisMonth : 0);
   return (
     <Column gap={space.sm}>
       <Touchable
@@ -44,19 +48,11 @@ export function MonthProgress({ month, figures }: Props): ReactElement {
           {t('dashboard.stillToCollect')}
         </AppText>
         <Row gap={space.xs}>
-          <AppText
-            variant="figure"
-            tone="onSolid"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.amount}
-          >
-            {amount}
-          </AppText>
-          <Icon name="chevron-forward" size={18} color={colors.onPrimaryMuted} />
+          <FittedFigure value={amount} tone="onSolid" size={34} inset={FIGURE_INSET} />
+          <Icon name="chevron-forward" size={CHEVRON} color={colors.onPrimaryMuted} />
         </Row>
       </Touchable>
-      {figures && figures.overdue > 0 && month !== monthOf(figures.today) ? (
+      {hasOtherMonths ? (
         <AppText variant="hint" tone="onPrimaryMuted">
           {t('dashboard.withOverdue')}
         </AppText>
@@ -82,7 +78,3 @@ export function MonthProgress({ month, figures }: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  amount: { flexShrink: 1, fontSize: 34, lineHeight: 42 },
-});

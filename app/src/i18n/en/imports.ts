@@ -21,9 +21,9 @@ export const imports = {
   students: 'New students',
   skipped_one: '{{count}} row left out',
   skipped_other: '{{count}} rows left out',
-  total: 'To be raised',
+  total: 'To be billed',
   feesRaised: 'Fees from {{month}}',
-  feesLater: 'Later months are raised as they come near.',
+  feesLater: 'Later months are billed as they come near.',
   openingBalances: 'Opening balances',
   balanceHint:
     "Owed on top of those fees. If the balances include this month's fee, bill from next month.",

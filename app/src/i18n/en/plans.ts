@@ -81,7 +81,8 @@ export const plans = {
     late: '{{amount}} late fee from {{day}}',
   },
   detail: {
-    students: 'Students',
+    students_one: 'Student',
+    students_other: 'Students',
     monthly: 'Brings in a month',
     total: 'Total fees',
     onIt: 'On this plan',

@@ -101,7 +101,7 @@ export const reminders = {
     instead: 'Use {{channel}}',
     later: 'Later',
     how: 'Press Send in {{channel}}, then come back for the next.',
-    opened: 'Opened for {{name}}. Did you not send it?',
+    opened: 'Opened for {{name}}. If you did not send it, put it back.',
     putBack: 'Put it back',
     gone: '{{name}} no longer needs this reminder.',
     blocked: 'Your browser blocked the new tab. Allow pop-ups for this site, then try again.',

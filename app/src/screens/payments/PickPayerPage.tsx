@@ -20,7 +20,7 @@ const PayerChoice = memo(function PayerChoice({ student }: { student: RosterEntr
   const owed = (student.balance ?? 0) - sumOf(waiting, ({ amount }) => amount);
 
   function badge(): BadgeProps | undefined {
-    if (waiting.length > 0) return { label: t('outbox.waiting'), tone: 'info' };
+    if (waiting.length > 0) return { label: t('outbox.waiting'), tone: 'warning' };
     if (student.status === 'archived')
       return { label: t('payments.pick.archived'), tone: 'neutral' };
     if (owed === 0) return { label: t('payments.pick.nothingOwed'), tone: 'success' };

@@ -100,7 +100,7 @@ export function FeePlanDetailPage(): ReactElement {
           <FigureGrid>
             <FigureCard
               icon="people-outline"
-              label={t('plans.detail.students')}
+              label={t('plans.detail.students', { count: plan.studentCount })}
               value={String(plan.studentCount)}
               hint={t('plans.detail.onIt')}
             />

@@ -11,7 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TestSendSheet } from '../../components/reminders/TestSendSheet';
 import { TextBubble } from '../../components/reminders/TextBubble';
 import {
@@ -23,7 +23,6 @@ import {
   FormPage,
   Notice,
   Page,
-  Row,
   SegmentedSwitch,
   showToast,
   TextField,
@@ -96,7 +95,7 @@ function WordingForm({
             hint={t('reminders.wording.insert')}
             onSelectionChange={({ nativeEvent }) => setCursor(nativeEvent.selection.end)}
           />
-          <Row wrap gap={0} style={styles.chips}>
+          <View style={styles.chips}>
             {PLACEHOLDERS.map((name) => (
               <Chip
                 key={name}
@@ -105,7 +104,7 @@ function WordingForm({
                 onPress={() => insert(`{${name}}`)}
               />
             ))}
-          </Row>
+          </View>
         </>
       )}
       <Card>
@@ -168,4 +167,6 @@ export function ReminderWordingPage(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: space.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});
