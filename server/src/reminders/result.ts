@@ -1,4 +1,4 @@
-import { groupBy, memoize, min } from 'lodash-es';
+import { groupBy, memoize } from 'lodash-es';
 import type { MonthResult } from '@fees/core/api/reminders';
 import { addDays, firstDay, lastDay, type Day, type Month } from '@fees/core/calendar';
 import { sumOf } from '@fees/core/money';
@@ -14,16 +14,18 @@ export async function monthResultOf(scope: Scope, month: Month): Promise<MonthRe
     .where('texts.day', '>=', firstDay(month))
     .where('texts.day', '<=', lastDay(month))
     .where('texts.status', 'in', ['sent', 'delivered', 'opened']);
-  const counts = await texts
-    .select((eb) => ['texts.status', eb.fn.countAll<number>().as('count')])
-    .select((eb) => eb.fn.min('texts.id').as('firstId'))
-    .groupBy('texts.status')
-    .execute();
+  const { textsInAll, textsOpened, firstId } = await texts
+    .select(({ fn }) => [
+      fn.countAll<number>().as('textsInAll'),
+      fn.countAll<number>().filterWhere('texts.status', '=', 'opened').as('textsOpened'),
+      fn.min<string | null>('texts.id').as('firstId'),
+    ])
+    .executeTakeFirstOrThrow();
   const reminded = await texts
     .innerJoin('reminders', 'reminders.textId', 'texts.id')
     .select(['reminders.dueId', 'texts.day', 'texts.at'])
     // The join implies it, but without it PostgreSQL walks the reminders of every earlier month.
-    .where('reminders.textId', '>=', min(counts.map(({ firstId }) => firstId)) ?? '')
+    .where('reminders.textId', '>=', firstId ?? '')
     .execute();
   const allocations = await scope
     .from('payments')
@@ -41,10 +43,9 @@ export async function monthResultOf(scope: Scope, month: Month): Promise<MonthRe
       ({ day, at }) => at <= createdAt && day <= paidOn && paidOn <= lastChance(day),
     ),
   );
-  const textsOpened = counts.find(({ status }) => status === 'opened')?.count ?? 0;
   return {
     month,
-    textsSent: sumOf(counts, ({ count }) => count) - textsOpened,
+    textsSent: textsInAll - textsOpened,
     textsOpened,
     duesReminded: Object.keys(textsOfDue).length,
     duesPaid: new Set(prompted.map(({ dueId }) => dueId)).size,

@@ -1,4 +1,4 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Page, PageQuery } from '@fees/core/api/common';
 import type { Student, StudentFilter } from '@fees/core/api/students';
 import { lastDay, monthOf } from '@fees/core/calendar';
@@ -8,27 +8,32 @@ import type { Tables } from '../db/schema';
 import { forbidden } from '../http/errors';
 import type { Scope } from '../institutes/scope';
 import { IS_OPEN } from '../ledger/queries';
+import { filteredDues } from '../totals/dueFilter';
 import { matchesSearch } from './search';
 import { describeStudents } from './views';
 
 const eb = expressionBuilder<Tables, 'students'>();
 
 /** `standingOf` as a condition: a student takes the most pressing status among their open dues. */
-function standingIs({ db, today }: Scope, feeStatus: FeeStatus): Expression<SqlBool> {
+function standingIs(scope: Scope, feeStatus: FeeStatus): Expression<SqlBool> {
+  const { db, today } = scope;
   const open = db
     .selectFrom('dues')
     .select('dues.studentId')
     .where('dues.studentId', '=', eb.ref('students.id'))
     .where(IS_OPEN)
     .where('dueDate', '<=', lastDay(monthOf(today)));
-  const owes = eb.exists(open);
   const isOverdue = eb.exists(open.where('payBy', '<', today));
   const paidPart = eb.exists(open.where('paidAmount', '>', 0));
+  // Late in a month few dues are awaited, and one list of them beats a look at each student. The id
+  // is an expression so that the students are still walked by name.
+  const awaits = (filter: 'partial' | 'pending'): Expression<SqlBool> =>
+    sql`"students"."id" || '' in ${filteredDues(scope, { filter }).select('dues.studentId')}`;
   return {
     overdue: isOverdue,
-    partial: eb.and([paidPart, eb.not(isOverdue)]),
-    pending: eb.and([owes, eb.not(isOverdue), eb.not(paidPart)]),
-    paid: eb.not(owes),
+    partial: eb.and([awaits('partial'), eb.not(isOverdue)]),
+    pending: eb.and([awaits('pending'), eb.not(isOverdue), eb.not(paidPart)]),
+    paid: eb.not(eb.exists(open)),
   }[feeStatus];
 }
 

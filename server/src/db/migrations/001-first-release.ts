@@ -319,7 +319,7 @@ create index reminders_by_due on reminders (dueId);
 create index reminders_by_time on reminders (instituteId, scheduledFor);
 create index reminders_queued on reminders (sendAt) where status = 'queued';
 create index reminders_by_status on reminders (instituteId, status, scheduledFor) where status <> 'queued';
-create index reminders_by_text on reminders (textId) where textId is not null;
+create index reminders_by_text on reminders (textId, dueId) where textId is not null;
 
 create table texts (
   ${ID},
@@ -333,7 +333,7 @@ create table texts (
   day text not null,
   at text not null
 );
-create index texts_by_day on texts (instituteId, day);
+create index texts_by_day on texts (instituteId, day, id, status, at);
 create index texts_by_provider on texts (providerId) where providerId is not null;
 create index texts_sending on texts (at) where status = 'sending';
 
