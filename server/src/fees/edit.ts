@@ -5,6 +5,7 @@ import { conflict } from '../http/errors';
 import type { Change } from '../institutes/change';
 import { changeLedger } from '../ledger/change';
 import type { StudentLedger } from '../ledger/load';
+import { labelOf, namesOfSeveralFees } from './names';
 
 interface Context {
   ledger: StudentLedger;
@@ -45,10 +46,11 @@ export async function editDue(
   edit: (due: Due, context: Context) => void,
 ): Promise<void> {
   const { studentId } = await change.find('dues', dueId);
+  const names = await namesOfSeveralFees(change.db, [studentId]);
   await changeLedger(change, studentId, (ledger, plans) => {
     const due = ledger.dues.find(({ id }) => id === dueId) as Due;
     if (due.withdrawnOn !== null) throw conflict('due_withdrawn', 'This due is no longer billed.');
-    const title = `${ledger.student.name}'s due for ${due.periodLabel}`;
+    const title = `${ledger.student.name}'s due for ${labelOf(due, names)}`;
     edit(due, { ledger, plans, title, log: logFor(change, studentId) });
   });
 }

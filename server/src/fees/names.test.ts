@@ -46,4 +46,19 @@ describe('a student with two fees', () => {
       'March 2027 · Science',
     ]);
   });
+
+  it('has each late fee and waiver logged under its own fee', async () => {
+    const { owner, student } = await twoSubjects(10);
+    await server.moveTo('2027-03-12 12:00');
+    const [maths, science] = (await owner.all('/dues?filter=overdue')).map(({ id }) => id);
+    await owner.pay(student, 1500, { waiveLateFees: [maths] });
+    await owner.post(`/dues/${science}/waive`);
+    const log = await owner.all(`/students/${student.id}/activity`);
+    expect(log.map(({ detail }) => detail).filter((detail) => detail.includes('March'))).toEqual([
+      "Waived ₹1,300 of Asha Rao's due for March 2027 · Science.",
+      "Waived the late fee of ₹100 on Asha Rao's March 2027 · Class 10 Maths fee.",
+      "Added the late fee of ₹100 to Asha Rao's March 2027 · Science fee, which was not paid in time.",
+      "Added the late fee of ₹100 to Asha Rao's March 2027 · Class 10 Maths fee, which was not paid in time.",
+    ]);
+  });
 });

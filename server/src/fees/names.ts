@@ -43,7 +43,7 @@ export async function namesOfSeveralFees(db: Db, studentIds: readonly string[]):
   return new Map(several.flat().map((fee) => [fee.id, fullName(fee)]));
 }
 
-function labelOf({ feeId, periodLabel }: Labelled, names: FeeNames): string {
+export function labelOf({ feeId, periodLabel }: Labelled, names: FeeNames): string {
   const name = names.get(feeId);
   return name ? `${periodLabel} · ${name}` : periodLabel;
 }

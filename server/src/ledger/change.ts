@@ -7,6 +7,7 @@ import type { Change } from '../institutes/change';
 import type { Scope } from '../institutes/scope';
 import { loadPlanBook } from '../plans/book';
 import { forgetPastIfChanged } from '../totals/closedMonths';
+import { logLateFees } from './lateFeeLog';
 import { loadLedgers, workingCopy, type StoredLedger, type StudentLedger } from './load';
 import { syncReminders } from './reminders';
 import { saveLedgers, storedForm, type LedgerDiff } from './save';
@@ -46,28 +47,6 @@ export function rework(
   return { before, after: storedForm(ledger), outcome, undercutsRefund, raisedByNight };
 }
 
-function logLateFees(change: Change, { before, after }: LedgerDiff): void {
-  const { id: studentId, name } = after.student;
-  const hadLateFee = new Map(before.dues.map((due) => [due.id, due.lateFeeOn !== null]));
-  for (const due of after.dues) {
-    const hasLateFee = due.lateFeeOn !== null;
-    if (hasLateFee === (hadLateFee.get(due.id) ?? false) || due.lateFeeWaivedOn !== null) continue;
-    const what = `the late fee of ${change.money(due.lateFee)}`;
-    const detail = hasLateFee
-      ? `Added ${what} to ${name}'s ${due.periodLabel} fee, which was not paid in time.`
-      : `Took ${what} off ${name}'s ${due.periodLabel} fee, as it no longer counts as paid late.`;
-    change.log(
-      {
-        action: hasLateFee ? 'lateFee.added' : 'lateFee.removed',
-        detail,
-        need: 'payments',
-        studentId,
-      },
-      null,
-    );
-  }
-}
-
 /** Saves reworked ledgers with their reminders and late-fee log entries. */
 export async function commitReworks(
   change: Change,
@@ -86,7 +65,7 @@ export async function commitReworks(
     return { student: after.student, fees: after.fees, dues, raisedByNight };
   });
   await syncReminders(change, plans, debtors);
-  for (const diff of reworks) logLateFees(change, diff);
+  await logLateFees(change, reworks);
 }
 
 /** The one way to change students' money: edit, raise, settle, plan reminders, save. */

@@ -219,6 +219,7 @@ describe('deleting', () => {
     expect(await owed()).toEqual(['2027-03-05 paid 0', '2027-04-05 paid 0', 'credit 2000']);
     await server.moveTo('2027-04-10 10:00');
     expect((await owed()).slice(2)).toEqual(['2027-05-05 paid 0', 'credit 500']);
+    expect(await owner.get('/dashboard')).toMatchObject({ month: '2027-04', collected: 0 });
     expect(server.gateway.sent.filter(({ at }) => at > ist('2027-03-02 23:59'))).toEqual([]);
 
     await owner.delete(`/payments/${id}`);

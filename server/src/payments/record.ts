@@ -2,6 +2,7 @@ import type { NewPayment } from '@fees/core/api/payments';
 import { formatDay } from '@fees/core/calendar';
 import { nextSeq } from '@fees/core/ledger/entries';
 import type { PaymentRow } from '../db/schema';
+import { labelOf, namesOfSeveralFees, type FeeNames } from '../fees/names';
 import { forbidden } from '../http/errors';
 import type { Change } from '../institutes/change';
 import { updateInstitute } from '../institutes/update';
@@ -15,14 +16,14 @@ async function takeReceiptNumber(change: Change): Promise<string> {
   return `${institute.receiptSeries}${institute.lastReceipt}`;
 }
 
-function waiveLateFee(change: Change, ledger: StudentLedger, dueId: string): void {
+function waiveLateFee(change: Change, ledger: StudentLedger, dueId: string, names: FeeNames): void {
   const due = dueIn(ledger, dueId);
   // A payment that waited offline may find the late fee already gone.
   if (due.lateFeeApplied === 0) return;
   due.lateFeeWaivedOn = change.today;
   change.log({
     action: 'lateFee.waived',
-    detail: `Waived the late fee of ${change.money(due.lateFeeApplied)} on ${ledger.student.name}'s ${due.periodLabel} fee.`,
+    detail: `Waived the late fee of ${change.money(due.lateFeeApplied)} on ${ledger.student.name}'s ${labelOf(due, names)} fee.`,
     need: 'payments',
     studentId: ledger.student.id,
   });
@@ -56,6 +57,7 @@ export async function recordPayment(
     voidedAt: null,
     createdAt: change.now,
   };
+  const names = await namesOfSeveralFees(change.db, [input.studentId]);
   await changeLedger(change, input.studentId, (ledger) => {
     if (payment.dueId !== null) dueIn(ledger, payment.dueId);
     payment.seq = nextSeq(ledger);
@@ -67,7 +69,7 @@ export async function recordPayment(
       need: 'payments',
       studentId: payment.studentId,
     });
-    for (const dueId of waiveLateFees) waiveLateFee(change, ledger, dueId);
+    for (const dueId of waiveLateFees) waiveLateFee(change, ledger, dueId, names);
   });
   return payment;
 }
