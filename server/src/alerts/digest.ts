@@ -28,11 +28,12 @@ async function sendDigest(services: Services, institute: InstituteRow): Promise<
   const { needsYou, ready } = await summariseReminders(scope);
   const overdue = await tallyDues(scope, { filter: 'overdue' });
   const soon = await tallyDues(scope, { filter: 'next7Days' });
+  // In the past tense, since it is read later, beside figures that have moved on.
   const sentences = compact([
-    counted(ready, 'reminder is ready to send', 'reminders are ready to send'),
-    counted(needsYou, 'student needs you', 'students need you'),
-    overdue.total > 0 && `${scope.money(overdue.total)} overdue.`,
-    soon.total > 0 && `${scope.money(soon.total)} due within 7 days.`,
+    counted(ready, 'reminder was ready to send', 'reminders were ready to send'),
+    counted(needsYou, 'student needed you', 'students needed you'),
+    overdue.total > 0 && `${scope.money(overdue.total)} was overdue.`,
+    soon.total > 0 && `${scope.money(soon.total)} was due within 7 days.`,
   ]);
   if (sentences.length === 0) return;
   await services.notify(institute.ownerId, 'Daily summary', sentences.join(' '), {
