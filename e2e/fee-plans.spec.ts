@@ -41,6 +41,23 @@ test('a course in three typed instalments', async ({ page, owner }) => {
   ]);
 });
 
+test('a fee every two months', async ({ page, owner, demo }) => {
+  await signIn(page, owner, '/fee-plans');
+  await button(page, 'New fee plan').click();
+  await field(page, 'Plan name').fill('Abacus');
+  await field(page, 'Amount').fill('2400');
+  await radio(page, 'Custom').click();
+  await field(page, 'Due every').fill('2');
+  await field(page, 'Due day').fill('10');
+  await button(page, 'Save plan').click();
+  await expect(button(page, /^Abacus, ₹2,400 every 2 months/)).toBeVisible();
+
+  const [plan] = await owner.list('/fee-plans');
+  const student = await owner.addStudent(plan.id);
+  await demo.moveClock('2027-05-12 10:00', { outage: true });
+  expect(await amountsOf(owner, student)).toEqual(['2027-03-10 2400', '2027-05-10 2400']);
+});
+
 test('a price rise from next month, then an edit and retiring', async ({ page, owner, demo }) => {
   const plan = await owner.addPlan({ name: 'Class 10 Maths' });
   const student = await owner.addStudent(plan.id);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { checkScreen, expect, signIn, test } from './support';
-import { button, shown, tab } from './support/controls';
+import { button, radio, shown, tab } from './support/controls';
 
 /** On 3 April: Asha owes 600 of March, Bela has paid ahead, and Charu owes both months. */
 async function runMarch(owner, demo) {
@@ -54,6 +54,18 @@ test('each card opens a list with the same total', async ({ page, owner, demo })
     await expect(button(page, 'Clear filters')).toBeVisible();
     await page.getByRole('tab', { name: 'Home' }).click();
   }
+});
+
+test('the Dues list follows its month, and says why it is empty', async ({ page, owner, demo }) => {
+  await runMarch(owner, demo);
+  await signIn(page, owner, '/dues?filter=all');
+  await expect(page.getByRole('heading', { name: '₹4,500, All dues · 3 dues' })).toBeVisible();
+  await button(page, 'Apr 2027').click();
+  await button(page, 'March 2027').click();
+  await expect(page.getByRole('heading', { name: '₹4,800, All dues · 3 dues' })).toBeVisible();
+  await radio(page, 'Waived').click();
+  await expect(shown(page, 'No due of March 2027 is waived.')).toBeVisible();
+  await checkScreen(page, 'dues-none');
 });
 
 test('a bar opens its month, whose statement reconciles', async ({ page, owner, demo }) => {

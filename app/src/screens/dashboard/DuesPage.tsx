@@ -1,3 +1,5 @@
+import { hasAmounts } from '@fees/core/api/plans';
+import { formatMonth, monthOf } from '@fees/core/calendar';
 import xor from 'lodash/xor';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +15,7 @@ import {
   type DuesChoices,
   type DuesView,
 } from '../../hooks/useDuesChoices';
+import { useFeePlans } from '../../hooks/useFeePlans';
 import { useCan } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { useCanReport, useCollected, useCsvExport, useDueList } from '../../hooks/useTotals';
@@ -83,6 +86,7 @@ export function DuesPage(): ReactElement {
 
   const { chosen, setChosen, toggle } = useTickedDues(dues.listKey);
   const canRemind = Boolean(whole?.count) && view !== 'paid' && view !== 'waived';
+  const billsAnyone = useFeePlans().data?.some((plan) => hasAmounts(plan) && plan.studentCount > 0);
 
   const exportAction = useCanReport() && {
     icon: 'share-outline' as const,
@@ -157,7 +161,11 @@ export function DuesPage(): ReactElement {
       empty={{
         icon: 'receipt-outline',
         title: t('dashboard.list.emptyTitle'),
-        message: t('dashboard.list.empty'),
+        message: billsAnyone
+          ? t(`dashboard.list.none.${view}`, {
+              month: formatMonth(dueFilter.month ?? monthOf(today)),
+            })
+          : t('dashboard.list.empty'),
         action: can('students') && {
           label: t('dashboard.setup.student'),
           onPress: () => go.to('StudentForm'),
