@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { Day } from '@fees/core/calendar';
 import type { Fee, Ledger, Pause } from '@fees/core/ledger/types';
+import type { Money } from '@fees/core/money';
 import { isAmong } from '../db/dialect';
 import { prepared, type Slot } from '../db/prepared';
 import { rowsWith } from '../db/rows';
@@ -55,7 +57,27 @@ const duesAfter = prepared((db, studentIds: Slot<string[]>, day: Slot) =>
     .where('dueDate', '>', day),
 );
 
-/** Fees, and the dues dated after `day`: enough to schedule, but not to settle. */
+const UNSPENT = sql<Money>`"amount" - (
+  select coalesce(sum("amount"), 0) from "allocations" where "paymentId" = "payments"."id")`;
+
+const unspentOf = prepared((db, studentIds: Slot<string[]>) =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .select(UNSPENT.as('unspent'))
+    .where(isAmong(db, 'studentId', studentIds))
+    .where('voidedAt', 'is', null)
+    .where(UNSPENT, '>', 0),
+);
+
+/** The payments behind the students' credit, each cut down to the part that rests on no due. */
+async function loadUnspent(db: Db, students: readonly StudentRow[]): Promise<PaymentRow[]> {
+  const ids = students.filter(({ credit }) => credit > 0).map(({ id }) => id);
+  const rows = await unspentOf(db, ids);
+  return rows.map(({ unspent, ...payment }) => ({ ...payment, amount: unspent }));
+}
+
+/** Fees, the dues dated after `day`, and unspent money: a ledger without its history. */
 export async function loadSchedules(
   db: Db,
   students: readonly StudentRow[],
@@ -65,6 +87,7 @@ export async function loadSchedules(
   return sortedInto(students, {
     fees: await rowsWith(db, 'fees', 'studentId', ids),
     dues: await duesAfter(db, ids, day),
+    payments: await loadUnspent(db, students),
   });
 }
 

@@ -2,6 +2,7 @@ import { partition } from 'lodash-es';
 import { lastDay, monthOf, type Day } from '@fees/core/calendar';
 import { isUpcoming } from '@fees/core/ledger/status';
 import type { PlanBook } from '@fees/core/ledger/types';
+import { sumOf } from '@fees/core/money';
 import type { StudentRow } from '../db/schema';
 import type { Scope } from '../institutes/scope';
 import { rework, type LedgerEdit, type Rework } from './change';
@@ -13,16 +14,20 @@ import { loadSchedules } from './load';
  */
 function leavesHistoryAlone({ before, after }: Rework, today: Day): boolean {
   const askedNothing = before.dues.filter((due) => due.unsettled === 0).map(({ id }) => id);
+  const wasRefunded = sumOf(before.payments, ({ amount }) => amount) !== before.student.credit;
   return (
+    !wasRefunded &&
     before.dues.every((due) => due.paidAmount === 0) &&
     after.dues.every(
-      (due) => isUpcoming(due, today) && (due.unsettled === 0 || !askedNothing.includes(due.id)),
+      (due) =>
+        isUpcoming(due, today) &&
+        (due.unsettled + due.paidAmount === 0 || !askedNothing.includes(due.id)),
     )
   );
 }
 
 /**
- * Reworks students from their upcoming dues alone, which is many times quicker than a replay, and
+ * Reworks students from their upcoming dues and credit alone, many times quicker than a replay, and
  * tells who needs the replay after all. In `done`, `nextLateFeeOn` knows only of upcoming dues.
  */
 export async function reworkWithoutHistory(
@@ -34,8 +39,7 @@ export async function reworkWithoutHistory(
   const { db, today } = scope;
   const [plain, others] = partition(
     students,
-    ({ credit, nextLateFeeOn }) =>
-      credit === 0 && (nextLateFeeOn === null || nextLateFeeOn > today),
+    ({ nextLateFeeOn }) => nextLateFeeOn === null || nextLateFeeOn > today,
   );
   const schedules = await loadSchedules(db, plain, lastDay(monthOf(today)));
   const [done, unsure] = partition(

@@ -16,12 +16,15 @@ async function mixedClass() {
   const owner = await server.owner();
   const plan = await owner.addPlan({ graceDays: 40 });
   const add = (name, fields = {}) => owner.addStudent({ name, feePlanId: plan.id, ...fields });
-  const [, paid, ahead, refunded, free] = [
+  const [, paid, ahead, refunded, free, inCredit, partRefunded, freeInCredit] = [
     await add('Owes'),
     await add('Paid'),
     await add('Ahead'),
     await add('Refunded'),
     await add('Free', { discount: rupees(1500) }),
+    await add('In credit'),
+    await add('Part refunded'),
+    await add('Free and in credit', { discount: rupees(1500) }),
   ];
   await server.moveTo('2027-03-07 08:00');
   await owner.pay(paid, 1500);
@@ -29,10 +32,18 @@ async function mixedClass() {
   await owner.pay(refunded, 2000);
   const refund = { amount: rupees(500), refundedOn: owner.today, method: 'cash' };
   await owner.post(`/students/${refunded.id}/refunds`, refund);
+  for (const student of [inCredit, partRefunded]) {
+    await owner.pay(student, 3400);
+    await owner.pay(student, 1300);
+  }
+  await owner.post(`/students/${partRefunded.id}/refunds`, refund);
   // This money passes April by only for as long as April is free.
-  await owner.pay(free, 300);
   const books = { label: 'Books', amount: rupees(300), dueDate: owner.today };
-  await owner.post(`/students/${free.id}/charges`, books);
+  for (const student of [free, freeInCredit]) {
+    await owner.pay(student, 300);
+    await owner.post(`/students/${student.id}/charges`, books);
+  }
+  await owner.pay(freeInCredit, 1000);
   return { owner, plan, path: `/fee-plans/${plan.id}` };
 }
 
@@ -49,14 +60,23 @@ it.each([
   expect((await verifyLedgers(server.services)).differences).toEqual([]);
 });
 
+it('spends credit on a new month as a full replay would', async () => {
+  const { owner } = await mixedClass();
+  await server.moveTo('2027-04-01 08:00');
+  const may = await owner.all('/dues?month=2027-05');
+  const paid = Object.fromEntries(may.map((due) => [due.studentName, due.paidAmount]));
+  expect(paid).toMatchObject({ 'In credit': rupees(1500), 'Part refunded': rupees(1200), Paid: 0 });
+  expect((await verifyLedgers(server.services)).differences).toEqual([]);
+});
+
 it('moves each student once, whether or not their history is replayed', async () => {
   const { owner, plan } = await mixedClass();
   const next = await owner.addPlan({ name: 'Next', amount: rupees(2000) });
   await owner.post(`/fee-plans/${next.id}/students`, { fromPlanId: plan.id, fromMonth: '2027-04' });
   expect((await verifyLedgers(server.services)).differences).toEqual([]);
-  expect(await owner.all(`/dues?feePlanId=${next.id}`)).toHaveLength(5);
+  expect(await owner.all(`/dues?feePlanId=${next.id}`)).toHaveLength(8);
   const moves = (await owner.all('/activity')).filter(({ action }) => action === 'fee.moved');
-  expect(moves).toHaveLength(5);
+  expect(moves).toHaveLength(8);
 });
 
 const sendTimes = () => server.gateway.sent.map(({ at }) => at);
